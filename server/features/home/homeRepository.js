@@ -1,0 +1,39 @@
+const SUMMARY_QUERY = `
+  SELECT
+    (SELECT coalesce(max(exercise_minutes), 0) FROM activity_days WHERE member_id = $1 AND date = $2
+    ) AS "exerciseMinutesToday",
+    (SELECT coalesce(sum(exercise_minutes), 0)
+     FROM (
+       SELECT max(exercise_minutes) AS exercise_minutes
+       FROM activity_days WHERE member_id = $1 AND date BETWEEN $3 AND $2 GROUP BY date
+     ) AS days
+    ) AS "exerciseMinutesThisWeek",
+    (SELECT coalesce(sum(kcal), 0) FROM food_entries WHERE member_id = $1 AND local_date = $2
+    ) AS "kcalToday",
+    (SELECT count(*) FROM messages WHERE member_id = $1 AND read_at IS NULL AND sender_id <> $1
+    ) AS "unreadMessageCount",
+    (SELECT row_to_json(next_task)
+     FROM (
+       SELECT task.id, task.week, task.text, task.action, task.biometric_type AS "biometricType",
+         enrolments.id AS "enrolmentId", programmes.id AS "programmeId",
+         programmes.title AS "programmeTitle", programmes.pillar, programmes.weeks
+       FROM enrolments
+       JOIN programmes ON programmes.id = enrolments.programme_id,
+       LATERAL (
+         SELECT * FROM programme_tasks
+         WHERE programme_id = enrolments.programme_id AND id NOT IN (
+           SELECT task_id FROM task_ticks WHERE member_id = $1 AND enrolment_id = enrolments.id
+         )
+         ORDER BY week, sort_order LIMIT 1
+       ) AS task
+       WHERE enrolments.member_id = $1 AND enrolments.status = 'active'
+     ) AS next_task
+    ) AS "nextTask"`;
+
+export function createHomeRepository(database) {
+  return {
+    getSummary(memberId, { localDate, weekStartDate }) {
+      return database.queryRow(SUMMARY_QUERY, [memberId, localDate, weekStartDate]);
+    },
+  };
+}

@@ -1,0 +1,57 @@
+import {
+  CONDITIONS,
+  HEIGHT_LIMITS_CM,
+  MAX_DISPLAY_NAME_LENGTH,
+  PILLARS,
+  PROFILE_STEP_COUNT,
+  SEXES,
+} from '../../../domain/profile.js';
+import { CONVERTIBLE_MEASURES, UNITS_BY_MEASURE } from '../../../domain/units.js';
+import {
+  buildEnumSchema,
+  buildObjectSchema,
+  buildTextSchema,
+  dateSchema,
+} from '../../http/schemas.js';
+import { updateProfile } from './profileService.js';
+
+const unitsSchema = buildObjectSchema(
+  Object.fromEntries(
+    CONVERTIBLE_MEASURES.map((measure) => [
+      measure,
+      buildEnumSchema(UNITS_BY_MEASURE[measure].map((unit) => unit.symbol)),
+    ]),
+  ),
+);
+
+const profileChangesSchema = buildObjectSchema({
+  displayName: { ...buildTextSchema(MAX_DISPLAY_NAME_LENGTH), nullable: true },
+  birthDate: dateSchema,
+  sex: buildEnumSchema(SEXES),
+  heightCm: { type: 'number', minimum: HEIGHT_LIMITS_CM.min, maximum: HEIGHT_LIMITS_CM.max },
+  smoker: { type: 'boolean' },
+  conditions: { type: 'array', items: buildEnumSchema(CONDITIONS), uniqueItems: true },
+  goals: { type: 'array', items: buildEnumSchema(PILLARS), uniqueItems: true, minItems: 1 },
+  profileStep: { type: 'integer', minimum: 0, maximum: PROFILE_STEP_COUNT },
+  timeZone: { type: 'string', maxLength: 64, format: 'time-zone' },
+  units: unitsSchema,
+  messageEmailsEnabled: { type: 'boolean' },
+});
+
+export function registerProfileRoutes(server, dependencies) {
+  server.get('/me', {
+    config: { accessPolicy: 'account' },
+    schema: { summary: 'Get the signed-in account', description: 'Returns the Member.' },
+    handler: (request) => request.account,
+  });
+
+  server.patch('/me', {
+    config: { accessPolicy: 'account' },
+    schema: {
+      summary: 'Update profile fields',
+      description: 'Returns the Member. `units` is merged with the stored choices.',
+      body: profileChangesSchema,
+    },
+    handler: (request) => updateProfile(dependencies, request, request.body),
+  });
+}

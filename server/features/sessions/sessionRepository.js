@@ -1,0 +1,37 @@
+import { MEMBER_COLUMNS } from '../members/memberRepository.js';
+
+export function createSessionRepository(database) {
+  return {
+    async insertSession({ tokenHash, memberId, expiresAt }) {
+      await database.queryRows(
+        'INSERT INTO sessions (token_hash, member_id, expires_at) VALUES ($1, $2, $3)',
+        [tokenHash, memberId, expiresAt],
+      );
+    },
+
+    async findSession(tokenHash) {
+      const row = await database.queryRow(
+        `SELECT sessions.expires_at AS "expiresAt", ${MEMBER_COLUMNS}
+         FROM sessions JOIN members ON members.id = sessions.member_id
+         WHERE sessions.token_hash = $1`,
+        [tokenHash],
+      );
+      if (!row) {
+        return null;
+      }
+      const { expiresAt, ...account } = row;
+      return { expiresAt, account };
+    },
+
+    async extendSession(tokenHash, expiresAt) {
+      await database.queryRows('UPDATE sessions SET expires_at = $2 WHERE token_hash = $1', [
+        tokenHash,
+        expiresAt,
+      ]);
+    },
+
+    async deleteSession(tokenHash) {
+      await database.queryRows('DELETE FROM sessions WHERE token_hash = $1', [tokenHash]);
+    },
+  };
+}

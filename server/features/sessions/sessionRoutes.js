@@ -1,0 +1,13 @@
+import { getBearerToken } from '../../http/accessControl.js';
+import { revokeSession } from './sessionService.js';
+
+export function registerSessionRoutes(server, { repositories }) {
+  server.post('/auth/sign-out', {
+    config: { accessPolicy: 'account' },
+    schema: { summary: 'Revoke the session token', description: 'Returns 204.' },
+    async handler(request, reply) {
+      await revokeSession(repositories, getBearerToken(request));
+      return reply.code(204).send();
+    },
+  });
+}

@@ -1,0 +1,39 @@
+import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE } from '../../domain/pagination.js';
+
+export const uuidSchema = { type: 'string', format: 'uuid' };
+export const dateSchema = { type: 'string', format: 'date' };
+export const instantSchema = { type: 'string', format: 'date-time' };
+export const searchTextSchema = { type: 'string', format: 'text', maxLength: 100 };
+
+/** The id of published content: an article, programme, task, dish or offer. */
+export const contentIdSchema = buildTextSchema(100);
+
+export const idParamsSchema = buildObjectSchema({ id: uuidSchema }, ['id']);
+export const contentIdParamsSchema = buildObjectSchema({ id: contentIdSchema }, ['id']);
+
+export const memberIdQueryProperties = {
+  memberId: { ...uuidSchema, description: 'Required from a coach: an assigned member.' },
+};
+
+export const pageQueryProperties = {
+  cursor: { type: 'string', maxLength: 200, description: 'nextCursor of the previous page.' },
+  limit: { type: 'integer', minimum: 1, maximum: MAX_PAGE_SIZE, default: DEFAULT_PAGE_SIZE },
+};
+
+export const memberQuerySchema = buildObjectSchema(memberIdQueryProperties);
+export const memberPageQuerySchema = buildObjectSchema({
+  ...memberIdQueryProperties,
+  ...pageQueryProperties,
+});
+
+export function buildObjectSchema(properties, required = []) {
+  return { type: 'object', properties, required, additionalProperties: false };
+}
+
+export function buildTextSchema(maxLength) {
+  return { type: 'string', format: 'non-blank-text', maxLength };
+}
+
+export function buildEnumSchema(values) {
+  return { type: 'string', enum: values };
+}

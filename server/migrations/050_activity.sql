@@ -1,0 +1,11 @@
+-- One row per source and date. The day shown takes the highest value of each field across sources.
+CREATE TABLE activity_days (
+  member_id uuid NOT NULL REFERENCES members ON DELETE CASCADE,
+  date date NOT NULL,
+  source text NOT NULL CHECK (source IN ('health_connect', 'healthkit', 'manual')),
+  id uuid NOT NULL DEFAULT gen_random_uuid(),
+  exercise_minutes integer,
+  steps integer,
+  synced_at timestamptz(3) NOT NULL,
+  PRIMARY KEY (member_id, date, source)
+);

@@ -1,0 +1,13 @@
+CREATE TABLE messages (
+  member_id uuid NOT NULL REFERENCES members ON DELETE CASCADE,
+  id uuid NOT NULL,
+  -- member_id, or a coach's id. No foreign key: the thread outlives the coach's account.
+  sender_id uuid NOT NULL,
+  body text NOT NULL CHECK (char_length(body) <= 2000),
+  sent_at timestamptz(3) NOT NULL,
+  read_at timestamptz(3),
+  sequence_number bigint GENERATED ALWAYS AS IDENTITY,
+  PRIMARY KEY (member_id, id)
+);
+CREATE INDEX messages_sent_at_index ON messages (member_id, sent_at, sequence_number);
+CREATE INDEX messages_unread_index ON messages (member_id) WHERE read_at IS NULL;
