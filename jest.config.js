@@ -4,7 +4,6 @@ const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
 process.env.TZ = 'UTC';
 
 const SHARED_OPTIONS = {
-  restoreMocks: true,
   modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/dev/dist/'],
 };
 
@@ -17,10 +16,11 @@ const NODE_TRANSFORM = [
   },
 ];
 
-function buildPhoneProject({ watchPlugins, ...platformPreset }) {
+function buildPhoneProject(displayName, { watchPlugins, ...platformPreset }) {
   return {
     ...platformPreset,
     ...SHARED_OPTIONS,
+    displayName,
     testMatch: ['<rootDir>/{app,src}/**/*.test.{js,jsx}'],
     transform: { '/(server|domain)/.+\\.js$': NODE_TRANSFORM, ...platformPreset.transform },
     setupFilesAfterEnv: ['<rootDir>/dev/testing/jestPhoneSetup.js'],
@@ -41,7 +41,7 @@ module.exports = {
       globalSetup: '<rootDir>/dev/testing/jestGlobalSetup.js',
       globalTeardown: '<rootDir>/dev/testing/jestGlobalTeardown.js',
     },
-    buildPhoneProject(getAndroidPreset()),
-    buildPhoneProject(getIOSPreset()),
+    buildPhoneProject('android', getAndroidPreset()),
+    buildPhoneProject('ios', getIOSPreset()),
   ],
 };

@@ -1,5 +1,11 @@
 import { roundTo } from './numbers.js';
-import { getUnit, toStoredValue, UNITS_BY_MEASURE } from './units.js';
+import {
+  formatStoredValue,
+  getUnit,
+  toDisplayValue,
+  toStoredValue,
+  UNITS_BY_MEASURE,
+} from './units.js';
 
 const MAX_EXPECTED_WEIGHT_CHANGE_RATIO = 0.1;
 
@@ -84,4 +90,12 @@ export function isValidBloodPressure(systolic, diastolic) {
 export function isUnexpectedWeightChange(previousWeightKg, weightKg) {
   const changeRatio = Math.abs(weightKg - previousWeightKg) / previousWeightKg;
   return roundTo(changeRatio, 9) > MAX_EXPECTED_WEIGHT_CHANGE_RATIO;
+}
+
+/** "80.5 kg", or "135/85 mmHg" for a systolic reading with its `diastolic` pair. */
+export function formatReading({ type, value, diastolic }, units) {
+  const unit = getBiometricUnit(type, units);
+  return diastolic
+    ? `${toDisplayValue(value, unit)}/${formatStoredValue(diastolic.value, unit)}`
+    : formatStoredValue(value, unit);
 }

@@ -31,3 +31,10 @@ export function calculateLifestyleScore(answers, recentTickCount) {
   const pillarTotal = roundTo(calculateSum(Object.values(pillarScores)), 0);
   return { score: Math.min(100, pillarTotal + taskBonus), pillarScores, taskBonus };
 }
+
+/** Returns the first lowest-scoring pillar, or null when pillarScores is null or all are equal. */
+export function findWeakestPillar(pillarScores) {
+  const scores = PILLARS.map((pillar) => pillarScores?.[pillar] ?? 0);
+  const minScore = Math.min(...scores);
+  return minScore === Math.max(...scores) ? null : PILLARS[scores.indexOf(minScore)];
+}

@@ -1,6 +1,6 @@
+import { createRecordingMailer } from './createRecordingMailer.js';
 import { buildServer } from '../../server/buildServer.js';
 import { createFakeClock } from '../fakes/createFakeClock.js';
-import { createRecordingMailer } from './createRecordingMailer.js';
 
 /** Builds the real server with a recording mailer and a fake clock. overrides go to buildServer. */
 export async function buildTestServer(repositories, overrides) {

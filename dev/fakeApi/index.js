@@ -1,7 +1,7 @@
-import { loadContent } from '../../server/features/loadContent.js';
 import { buildTestServer } from './buildTestServer.js';
 import { createMemoryDatabase } from './createMemoryDatabase.js';
 import { createMemoryRepositories } from './createMemoryRepositories.js';
+import { loadContent } from '../../server/features/loadContent.js';
 
 /** The real routes and rules over in-memory repositories that hold the seed content. */
 export async function createFakeApi() {

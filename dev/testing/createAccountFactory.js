@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { createSession } from '../../server/features/sessions/sessionService.js';
 import { createApiCaller } from './createApiCaller.js';
+import { createSession } from '../../server/features/sessions/sessionService.js';
 
 const COMPLETE_PROFILE = {
   birthDate: '1970-06-15',

@@ -1,5 +1,5 @@
-import { INITIAL_INSTANT } from '../fakes/createFakeClock.js';
 import { createAccountFactory } from './createAccountFactory.js';
+import { INITIAL_INSTANT } from '../fakes/createFakeClock.js';
 
 /**
  * Runs one server for the enclosing describe block or file. Inside a test, the returned object has

@@ -1,9 +1,9 @@
+import { createTestDatabase } from './createTestDatabase.js';
+import { setUpApiLifecycle } from './setUpApiLifecycle.js';
 import { createDatabase } from '../../server/database/createDatabase.js';
 import { createRepositories } from '../../server/database/createRepositories.js';
 import { buildTestServer } from '../fakeApi/buildTestServer.js';
 import { createFakeApi } from '../fakeApi/index.js';
-import { createTestDatabase } from './createTestDatabase.js';
-import { setUpApiLifecycle } from './setUpApiLifecycle.js';
 
 /** Route tests run on both, which keeps the in-memory repositories equal to the SQL ones. */
 export const API_BACKENDS = ['PostgreSQL', 'fakeApi'];

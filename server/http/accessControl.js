@@ -1,8 +1,8 @@
 import { DATA_KIND_LABELS } from '../../domain/accessLog.js';
 import { toLocalDate } from '../../domain/dates.js';
 import { ForbiddenError, NotFoundError, UnauthorizedError, ValidationError } from '../errors.js';
-import { authenticateToken } from '../features/sessions/sessionService.js';
 import { isUuid } from './validation.js';
+import { authenticateToken } from '../features/sessions/sessionService.js';
 
 /**
  * The values of a route's config.accessPolicy, besides 'public'. On a route with hasMemberSubject,

@@ -1,9 +1,13 @@
-import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE } from '../../domain/pagination.js';
+import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, MAX_SEARCH_TEXT_LENGTH } from '../../domain/lists.js';
 
 export const uuidSchema = { type: 'string', format: 'uuid' };
 export const dateSchema = { type: 'string', format: 'date' };
 export const instantSchema = { type: 'string', format: 'date-time' };
-export const searchTextSchema = { type: 'string', format: 'text', maxLength: 100 };
+export const searchTextSchema = {
+  type: 'string',
+  format: 'text',
+  maxLength: MAX_SEARCH_TEXT_LENGTH,
+};
 
 /** The id of published content: an article, programme, task, dish or offer. */
 export const contentIdSchema = buildTextSchema(100);

@@ -1,5 +1,5 @@
-import { calculateSum } from '../../../domain/numbers.js';
 import { createMemorySeriesRepository } from './memorySeriesRepository.js';
+import { calculateSum } from '../../../domain/numbers.js';
 
 export function createMemoryHomeRepository(database) {
   const enrolments = database.getTable('enrolments');

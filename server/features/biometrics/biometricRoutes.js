@@ -1,3 +1,4 @@
+import { deleteReading, saveReadings, updateReading } from './biometricService.js';
 import { BIOMETRIC_TYPES, MAX_READINGS_PER_REQUEST } from '../../../domain/biometrics.js';
 import { loadPage } from '../../http/pagination.js';
 import {
@@ -9,7 +10,6 @@ import {
   pageQueryProperties,
   uuidSchema,
 } from '../../http/schemas.js';
-import { deleteReading, saveReadings, updateReading } from './biometricService.js';
 
 const typeSchema = buildEnumSchema(BIOMETRIC_TYPES);
 

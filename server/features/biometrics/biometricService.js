@@ -1,10 +1,10 @@
+import { assertValidBloodPressures, assertValidReadings } from './readingValidation.js';
 import { toIsoInstant, toLocalDate } from '../../../domain/dates.js';
 import { NotFoundError, ValidationError } from '../../errors.js';
 import { resolveRecordId } from '../../http/recordIds.js';
 import { updateAlerts } from '../alerts/alertService.js';
 import { runInMemberTransaction } from '../members/memberTransaction.js';
 import { updateDailyScores } from '../scores/scoreService.js';
-import { assertValidBloodPressures, assertValidReadings } from './readingValidation.js';
 
 function buildReading(input, member, now) {
   const measuredAt = toIsoInstant(input.measuredAt ?? now);

@@ -1,3 +1,4 @@
+import { updateProfile } from './profileService.js';
 import {
   CONDITIONS,
   HEIGHT_LIMITS_CM,
@@ -13,7 +14,6 @@ import {
   buildTextSchema,
   dateSchema,
 } from '../../http/schemas.js';
-import { updateProfile } from './profileService.js';
 
 const unitsSchema = buildObjectSchema(
   Object.fromEntries(

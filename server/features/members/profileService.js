@@ -1,8 +1,8 @@
+import { runInMemberTransaction } from './memberTransaction.js';
 import { toLocalDate } from '../../../domain/dates.js';
 import { AGE_LIMITS, calculateAge, isAllowedAge } from '../../../domain/profile.js';
 import { ValidationError } from '../../errors.js';
 import { updateDailyScores } from '../scores/scoreService.js';
-import { runInMemberTransaction } from './memberTransaction.js';
 
 const SCORED_FIELDS = ['heightCm', 'sex', 'smoker'];
 

@@ -1,6 +1,6 @@
+import { getCurrentScores } from './scoreService.js';
 import { loadPage } from '../../http/pagination.js';
 import { memberPageQuerySchema, memberQuerySchema } from '../../http/schemas.js';
-import { getCurrentScores } from './scoreService.js';
 
 export function registerScoreRoutes(server, { repositories }) {
   server.get('/scores/current', {

@@ -1,5 +1,5 @@
-import { getBearerToken } from '../../http/accessControl.js';
 import { revokeSession } from './sessionService.js';
+import { getBearerToken } from '../../http/accessControl.js';
 
 export function registerSessionRoutes(server, { repositories }) {
   server.post('/auth/sign-out', {

@@ -1,2 +1,3 @@
 export const DEFAULT_PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 200;
+export const MAX_SEARCH_TEXT_LENGTH = 100;

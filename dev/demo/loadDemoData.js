@@ -1,0 +1,5 @@
+export async function loadDemoData() {}
+
+export async function describeDemoLogins() {
+  return '';
+}

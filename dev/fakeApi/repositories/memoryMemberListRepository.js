@@ -1,0 +1,3 @@
+export function createMemoryMemberListRepository() {
+  return {};
+}

@@ -1,0 +1,78 @@
+import { createFakeCrypto } from './createFakeCrypto';
+import { createFakeFiles } from './createFakeFiles';
+import { createFakeNotifications } from './createFakeNotifications';
+import { createFakePrinter } from './createFakePrinter';
+import FakeDateTimePicker from './FakeDateTimePicker';
+
+function createFakeStorage() {
+  const valuesByKey = new Map();
+  return {
+    valuesByKey,
+    getItem: async (key) => valuesByKey.get(key) ?? null,
+    setItem: async (key, value) => valuesByKey.set(key, value),
+    removeItem: async (key) => valuesByKey.delete(key),
+    getAllKeys: async () => [...valuesByKey.keys()],
+  };
+}
+
+function createEventSource() {
+  const listeners = new Set();
+  return {
+    emitEvent: (value) => listeners.forEach((listener) => listener(value)),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+function createFakeNetwork() {
+  const { emitEvent, subscribe } = createEventSource();
+  let isOnline = true;
+  return {
+    subscribe,
+    checkIsOnline: async () => isOnline,
+    setIsOnline(value) {
+      isOnline = value;
+      emitEvent(value);
+    },
+  };
+}
+
+function createFakeAppState() {
+  const { emitEvent, subscribe } = createEventSource();
+  return { subscribe, setIsInForeground: emitEvent };
+}
+
+function createFakeLinks() {
+  const openedUrls = [];
+  return {
+    openedUrls,
+    openUrl: async (url) => openedUrls.push(url),
+    openAppSettings: async () => openedUrls.push('app-settings:'),
+  };
+}
+
+function createFakeClipboard() {
+  const copiedTexts = [];
+  return { copiedTexts, copyText: async (text) => copiedTexts.push(text) };
+}
+
+/** In-memory counterparts of the device adapters. Their extra members let a test drive and inspect them. */
+export function createFakeAdapters() {
+  return {
+    appState: createFakeAppState(),
+    clipboard: createFakeClipboard(),
+    crypto: createFakeCrypto(),
+    DateTimePicker: FakeDateTimePicker,
+    files: createFakeFiles(),
+    haptics: { playSelection() {} },
+    links: createFakeLinks(),
+    network: createFakeNetwork(),
+    notifications: createFakeNotifications(),
+    printer: createFakePrinter(),
+    secureStore: createFakeStorage(),
+    splashScreen: { hide() {} },
+    storage: createFakeStorage(),
+  };
+}

@@ -1,0 +1,9 @@
+import { registerRootComponent } from 'expo';
+
+import { createDevelopmentAdapters } from './createDevelopmentAdapters';
+import App from '../app/App';
+import { createServices } from '../src/services/createServices';
+
+const services = createServices(createDevelopmentAdapters());
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,63 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createRequire } from 'node:module';
+
+import { runCommand } from '../../server/runCommand.js';
+import { readIntegerSetting } from '../../server/settings.js';
+import { getDevelopmentDatabaseUrl, readEnvironment } from '../database/databaseServer.js';
+import { prepareDatabase } from '../database/prepareDatabase.js';
+import { describeDemoLogins, loadDemoData } from '../demo/loadDemoData.js';
+import { startDevelopmentApi } from '../server/startDevelopmentApi.js';
+
+function printMail({ to, subject, text }) {
+  console.log(`\n--- E-mail to ${to}: ${subject}\n${text.trim()}\n---`);
+}
+
+function startExpo(apiPort, expoPort) {
+  const cliPath = createRequire(import.meta.url).resolve('expo/bin/cli');
+  return spawn(
+    process.execPath,
+    [cliPath, 'start', '--port', expoPort, ...process.argv.slice(2), 'dev'],
+    {
+      // Expo prints its QR code only to an inherited terminal.
+      stdio: 'inherit',
+      env: {
+        ...process.env,
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        EXPO_UNSTABLE_HEADLESS: '1',
+        EXPO_PUBLIC_DEV_API_PORT: apiPort,
+      },
+    },
+  );
+}
+
+await runCommand(async () => {
+  const environment = readEnvironment();
+  const apiPort = readIntegerSetting(environment, 'PORT', 3000);
+  const expoPort = readIntegerSetting(environment, 'EXPO_PORT', 8081);
+  const databaseName = decodeURIComponent(new URL(getDevelopmentDatabaseUrl()).pathname.slice(1));
+
+  const { databaseUrl, database, repositories } = await prepareDatabase(databaseName);
+  await loadDemoData({ database, repositories });
+  const loginDescription = await describeDemoLogins(database);
+  await database.close();
+
+  const server = await startDevelopmentApi({
+    databaseUrl,
+    host: '0.0.0.0',
+    port: apiPort,
+    onMail: printMail,
+  });
+  console.log(`\nAPI:              http://localhost:${apiPort}`);
+  console.log(`Browser preview:  http://localhost:${expoPort}`);
+  console.log(`${loginDescription}\nE-mails, with their sign-in codes, are printed here.\n`);
+
+  const expoProcess = startExpo(apiPort, expoPort);
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => expoProcess.kill(signal));
+  }
+  const [exitCode] = await once(expoProcess, 'exit');
+  await server.close();
+  process.exitCode = exitCode ?? 0;
+});

@@ -1,0 +1,3 @@
+export function createProgrammeRepository() {
+  return {};
+}

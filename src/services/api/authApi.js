@@ -1,0 +1,3 @@
+export function createAuthApi(client) {
+  return { signOut: () => client.post('/auth/sign-out') };
+}

@@ -1,0 +1,3 @@
+export function createHomeApi(client) {
+  return { getHome: () => client.get('/home') };
+}

@@ -1,0 +1,6 @@
+export function createProfileApi(client) {
+  return {
+    getProfile: () => client.get('/me'),
+    updateProfile: (changes) => client.patch('/me', changes),
+  };
+}

@@ -1,0 +1,3 @@
+export function createScoreApi(client) {
+  return { getCurrentScores: (query) => client.get('/scores/current', query) };
+}

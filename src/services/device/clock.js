@@ -1,0 +1,4 @@
+export const clock = {
+  now: () => new Date(),
+  getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+};
