@@ -1,1 +1,40 @@
-export function registerArticleRoutes() {}
+import { getArticle, listArticles } from './articleService.js';
+import { SCORE_FACTORS } from '../../../domain/articles.js';
+import { CONDITIONS, PILLARS } from '../../../domain/profile.js';
+import {
+  buildEnumSchema,
+  buildObjectSchema,
+  contentIdParamsSchema,
+  searchTextSchema,
+} from '../../http/schemas.js';
+
+export function registerArticleRoutes(server, { repositories }) {
+  server.get('/articles', {
+    config: { accessPolicy: 'account' },
+    schema: {
+      summary: 'List the published articles',
+      description:
+        'Returns one page with every matching `{ id, title, summary, pillar, conditions, scoreFactors, isAboutWeightLoss, publishedAt, readingMinutes, reason }`, most relevant to the account first. `reason` is null or `{ kind, value }`, where `kind` is `condition`, `scoreFactor` or `goal`. Each word of `q` must occur in the title, summary or body; title matches come first. With `scoreFactor`, weight-loss articles are omitted unless BMI is 25 or more outside pregnancy.',
+      querystring: buildObjectSchema({
+        pillar: buildEnumSchema(PILLARS),
+        condition: buildEnumSchema(CONDITIONS),
+        scoreFactor: buildEnumSchema(SCORE_FACTORS),
+        q: searchTextSchema,
+      }),
+    },
+    handler: async ({ member, query, now }) => ({
+      items: await listArticles(repositories, member, query, now),
+      nextCursor: null,
+    }),
+  });
+
+  server.get('/articles/:id', {
+    config: { accessPolicy: 'account' },
+    schema: {
+      summary: 'Get a published article',
+      description: 'Returns the fields of a list item except `reason`, and `bodyMarkdown`.',
+      params: contentIdParamsSchema,
+    },
+    handler: ({ params, now }) => getArticle(repositories, params.id, now),
+  });
+}

@@ -1,3 +1,6 @@
-export function createArticleApi() {
-  return {};
+export function createArticleApi(client) {
+  return {
+    listArticles: (query) => client.get('/articles', query),
+    getArticle: (id) => client.get(`/articles/${id}`),
+  };
 }

@@ -1,3 +1,6 @@
-export function createOfferApi() {
-  return {};
+export function createOfferApi(client) {
+  return {
+    listOffers: () => client.get('/offers'),
+    getOfferCode: (id) => client.get(`/offers/${id}/code`),
+  };
 }

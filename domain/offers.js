@@ -1,0 +1,4 @@
+/** validUntil is inclusive. */
+export function isOfferValid(offer, todayDate) {
+  return offer.validUntil >= todayDate;
+}
