@@ -5,43 +5,54 @@ import { isPregnant } from './profile.js';
 const POINTS_BY_REASON_KIND = { condition: 3, scoreFactor: 2, goal: 1 };
 const BODY_SIZE_FACTORS = ['bmi', 'waist'];
 
+export function isExplainedByPregnancy(scoreFactor, member) {
+  return isPregnant(member) && BODY_SIZE_FACTORS.includes(scoreFactor);
+}
+
 function listImprovableFactorIds(member, healthFactors) {
   return healthFactors
     .filter((factor) => factor.deduction > 0)
     .map((factor) => factor.id)
-    .filter((factorId) => !(isPregnant(member) && BODY_SIZE_FACTORS.includes(factorId)));
+    .filter((factorId) => !isExplainedByPregnancy(factorId, member));
 }
 
-/** False for weight-loss reading, unless the member's latest weight makes weight loss advisable. */
+/**
+ * An article on weight loss or smoking is suggested only to the members to whom that applies. Anyone
+ * can still browse to it.
+ */
 export function canSuggestArticle(article, member, healthFactors) {
   const weightKg = healthFactors.find((factor) => factor.id === 'bmi').reading?.value;
-  return !article.isAboutWeightLoss || isWeightLossAdvisable(member, weightKg);
+  if (article.isAboutWeightLoss && !isWeightLossAdvisable(member, weightKg)) {
+    return false;
+  }
+  return !article.scoreFactors.includes('smoking') || member.smoker === true;
 }
 
-/** An article on smoking, or on a single condition, is only for the members to whom that applies. */
-function isInAudience(article, member) {
-  if (article.scoreFactors.includes('smoking')) {
-    return member.smoker === true;
-  }
-  return article.conditions.length !== 1 || member.conditions.includes(article.conditions[0]);
+/** A goal is no reason to read an article on one condition that the member does not have. */
+function listArticleGoals({ conditions, pillar }, member) {
+  const isAboutOtherCondition =
+    conditions.length === 1 && !member.conditions.includes(conditions[0]);
+  return isAboutOtherCondition ? [] : [pillar];
 }
 
-function listReasons(article, member, healthFactors) {
-  if (!isInAudience(article, member) || !canSuggestArticle(article, member, healthFactors)) {
-    return [];
+function listMatches(kind, articleValues, memberValues) {
+  return articleValues
+    .filter((value) => memberValues.includes(value))
+    .map((value) => ({ kind, value }));
+}
+
+function evaluateArticle(article, member, healthFactors) {
+  if (!canSuggestArticle(article, member, healthFactors)) {
+    return { article, reason: null, relevance: -1 };
   }
-  const listMatches = (kind, articleValues, memberValues) =>
-    articleValues.filter((value) => memberValues.includes(value)).map((value) => ({ kind, value }));
   const improvableFactorIds = listImprovableFactorIds(member, healthFactors);
-  return [
+  const reasons = [
     ...listMatches('condition', article.conditions, member.conditions),
     ...listMatches('scoreFactor', article.scoreFactors, improvableFactorIds),
-    ...listMatches('goal', [article.pillar], member.goals),
+    ...listMatches('goal', listArticleGoals(article, member), member.goals),
   ];
-}
-
-function calculateRelevance(reasons) {
-  return calculateSum(reasons.map((reason) => POINTS_BY_REASON_KIND[reason.kind]));
+  const relevance = calculateSum(reasons.map((reason) => POINTS_BY_REASON_KIND[reason.kind]));
+  return { article, reason: reasons[0] ?? null, relevance };
 }
 
 /**
@@ -50,7 +61,7 @@ function calculateRelevance(reasons) {
  */
 export function rankArticles(articles, member, healthFactors) {
   return articles
-    .map((article) => ({ article, reasons: listReasons(article, member, healthFactors) }))
-    .sort((first, second) => calculateRelevance(second.reasons) - calculateRelevance(first.reasons))
-    .map(({ article, reasons }) => ({ ...article, reason: reasons[0] ?? null }));
+    .map((article) => evaluateArticle(article, member, healthFactors))
+    .sort((first, second) => second.relevance - first.relevance)
+    .map(({ article, reason }) => ({ ...article, reason }));
 }

@@ -14,7 +14,7 @@ export function registerArticleRoutes(server, { repositories }) {
     schema: {
       summary: 'List the published articles',
       description:
-        'Returns one page with every matching `{ id, title, summary, pillar, conditions, scoreFactors, isAboutWeightLoss, publishedAt, readingMinutes, reason }`, most relevant to the account first. `reason` is null or `{ kind, value }`, where `kind` is `condition`, `scoreFactor` or `goal`. Each word of `q` must occur in the title, summary or body; title matches come first. With `scoreFactor`, weight-loss articles are omitted unless BMI is 25 or more outside pregnancy.',
+        'Returns one page with every matching `{ id, title, summary, pillar, conditions, scoreFactors, isAboutWeightLoss, publishedAt, readingMinutes, reason }`, most relevant to the account first. `reason` is null or `{ kind, value }`, where `kind` is `condition`, `scoreFactor` or `goal`. Each word of `q` must occur in the title, summary or body; title matches come first. `scoreFactor` omits articles on weight loss or smoking that do not apply to the account; in pregnancy, `bmi` and `waist` list the pregnancy articles.',
       querystring: buildObjectSchema({
         pillar: buildEnumSchema(PILLARS),
         condition: buildEnumSchema(CONDITIONS),

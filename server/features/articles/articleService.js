@@ -1,4 +1,8 @@
-import { canSuggestArticle, rankArticles } from '../../../domain/articleRanking.js';
+import {
+  canSuggestArticle,
+  isExplainedByPregnancy,
+  rankArticles,
+} from '../../../domain/articleRanking.js';
 import {
   calculateReadingMinutes,
   includesSearchTerms,
@@ -19,15 +23,22 @@ function sortTitleMatchesFirst(articles, searchTerms) {
   ];
 }
 
-export async function listArticles(repositories, member, { q = '', ...filters }, now) {
+function buildFilters({ pillar, condition, scoreFactor, q = '' }, member) {
   const searchTerms = parseSearchTerms(q);
-  const rows = await repositories.articles.listPublishedArticles({ ...filters, searchTerms }, now);
+  return isExplainedByPregnancy(scoreFactor, member)
+    ? { pillar, condition: 'pregnancy', searchTerms }
+    : { pillar, condition, scoreFactor, searchTerms };
+}
+
+export async function listArticles(repositories, member, query, now) {
+  const filters = buildFilters(query, member);
+  const rows = await repositories.articles.listPublishedArticles(filters, now);
   const { healthFactors } = await getCurrentScores(repositories, member, now);
   // The list for a score factor is advice to this member. Other lists are theirs to browse.
   const articles = rows
     .map(toArticle)
-    .filter((article) => !filters.scoreFactor || canSuggestArticle(article, member, healthFactors));
-  return sortTitleMatchesFirst(rankArticles(articles, member, healthFactors), searchTerms);
+    .filter((article) => !query.scoreFactor || canSuggestArticle(article, member, healthFactors));
+  return sortTitleMatchesFirst(rankArticles(articles, member, healthFactors), filters.searchTerms);
 }
 
 export async function getArticle(repositories, id, now) {

@@ -1,1 +1,7 @@
-export const BENEFIT_SCREENS = {};
+import BenefitsScreen from './BenefitsScreen';
+import OfferDetailScreen from './OfferDetailScreen';
+
+export const BENEFIT_SCREENS = {
+  Benefits: BenefitsScreen,
+  OfferDetail: OfferDetailScreen,
+};
