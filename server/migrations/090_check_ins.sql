@@ -1,5 +1,5 @@
 -- One row per member and day. Each answer runs from 1 to 3, and higher is always healthier:
--- sleep is poor, okay or good; stress is high, some or low; social (time with other people) is
+-- sleep is poor, okay or good; stress is high, medium or low; social (time with other people) is
 -- none, a little or plenty.
 CREATE TABLE check_ins (
   member_id uuid NOT NULL REFERENCES members ON DELETE CASCADE,

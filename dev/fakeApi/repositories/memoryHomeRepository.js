@@ -1,3 +1,4 @@
+import { createMemoryCheckInRepository } from './memoryCheckInRepository.js';
 import { createMemorySeriesRepository } from './memorySeriesRepository.js';
 import { calculateSum } from '../../../domain/numbers.js';
 
@@ -7,6 +8,7 @@ export function createMemoryHomeRepository(database) {
   const programmes = database.getTable('programmes');
   const tasks = database.getTable('programme_tasks');
   const ticks = database.getTable('task_ticks');
+  const { listCheckIns } = createMemoryCheckInRepository(database);
   const { listPoints } = createMemorySeriesRepository(database);
 
   async function calculateTotal(memberId, metric, startDate, endDate) {
@@ -44,6 +46,10 @@ export function createMemoryHomeRepository(database) {
       const unreadMessages = messages
         .listRows({ memberId, readAt: null })
         .filter((message) => message.senderId !== memberId);
+      const [checkInToday = null] = await listCheckIns(memberId, {
+        startDate: localDate,
+        endDate: localDate,
+      });
       return {
         exerciseMinutesToday: await calculateTotal(
           memberId,
@@ -60,6 +66,7 @@ export function createMemoryHomeRepository(database) {
         kcalToday: await calculateTotal(memberId, 'kcal', localDate, localDate),
         unreadMessageCount: unreadMessages.length,
         nextTask: findNextTask(memberId),
+        checkInToday,
       };
     },
   };

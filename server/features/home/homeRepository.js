@@ -1,3 +1,5 @@
+import { CHECK_IN_COLUMNS } from '../checkIns/checkInRepository.js';
+
 const SUMMARY_QUERY = `
   SELECT
     (SELECT coalesce(max(exercise_minutes), 0) FROM activity_days WHERE member_id = $1 AND date = $2
@@ -28,7 +30,12 @@ const SUMMARY_QUERY = `
        ) AS task
        WHERE enrolments.member_id = $1 AND enrolments.status = 'active'
      ) AS next_task
-    ) AS "nextTask"`;
+    ) AS "nextTask",
+    (SELECT row_to_json(check_in)
+     FROM (
+       SELECT ${CHECK_IN_COLUMNS} FROM check_ins WHERE member_id = $1 AND local_date = $2
+     ) AS check_in
+    ) AS "checkInToday"`;
 
 export function createHomeRepository(database) {
   return {

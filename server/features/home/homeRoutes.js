@@ -7,7 +7,7 @@ export function registerHomeRoutes(server, { repositories }) {
     schema: {
       summary: 'Get everything that Home shows',
       description:
-        'Returns `{ member, localDate, scores, exerciseMinutesToday, exerciseMinutesThisWeek, kcalToday, nextTask, unreadMessageCount }`. Weeks start on Monday.',
+        'Returns `{ member, localDate, scores, exerciseMinutesToday, exerciseMinutesThisWeek, kcalToday, nextTask, unreadMessageCount, checkInToday }`. Weeks start on Monday.',
     },
     async handler({ member, localDate, now }) {
       const [scores, summary] = await Promise.all([

@@ -1,3 +1,3 @@
-export function createWeeklyReviewApi() {
-  return {};
+export function createWeeklyReviewApi(client) {
+  return { getWeeklyReview: (query) => client.get('/weekly-review', query) };
 }
