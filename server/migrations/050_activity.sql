@@ -9,3 +9,13 @@ CREATE TABLE activity_days (
   synced_at timestamptz(3) NOT NULL,
   PRIMARY KEY (member_id, date, source)
 );
+
+-- Synced totals that the member deleted. A sync stores that date again only with other totals.
+CREATE TABLE activity_tombstones (
+  member_id uuid NOT NULL REFERENCES members ON DELETE CASCADE,
+  date date NOT NULL,
+  source text NOT NULL,
+  exercise_minutes integer,
+  steps integer,
+  PRIMARY KEY (member_id, date, source)
+);
