@@ -34,6 +34,7 @@ export function createServices(adapters) {
   };
   const session = createSessionService(baseServices);
   session.addSignOutHandler(() => feedbackStore.getState().closeDialog(null));
+  session.addSignOutHandler(() => adapters.files.deleteCachedFiles());
 
   const services = { ...baseServices, session };
   return {
