@@ -10,6 +10,8 @@ CREATE TABLE assessment_responses (
 );
 CREATE INDEX assessment_responses_kind_index
   ON assessment_responses (member_id, kind, completed_at, sequence_number);
+CREATE INDEX assessment_responses_completed_at_index
+  ON assessment_responses (member_id, completed_at, sequence_number);
 
 CREATE TABLE recommendations (
   member_id uuid NOT NULL REFERENCES members ON DELETE CASCADE,

@@ -1,3 +1,6 @@
-export function createAssessmentApi() {
-  return {};
+export function createAssessmentApi(client) {
+  return {
+    listResponses: (query) => client.get('/assessments', query),
+    saveResponse: (response) => client.post('/assessments', response),
+  };
 }
