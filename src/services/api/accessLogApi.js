@@ -1,3 +1,3 @@
-export function createAccessLogApi() {
-  return {};
+export function createAccessLogApi(client) {
+  return { listEntries: (query) => client.get('/me/access-log', query) };
 }
