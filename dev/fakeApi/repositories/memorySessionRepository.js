@@ -23,5 +23,9 @@ export function createMemorySessionRepository(database) {
     async deleteSession(tokenHash) {
       sessions.deleteRows({ tokenHash });
     },
+
+    async deleteAllSessions(memberId) {
+      sessions.deleteRows({ memberId });
+    },
   };
 }

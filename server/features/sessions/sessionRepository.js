@@ -33,5 +33,9 @@ export function createSessionRepository(database) {
     async deleteSession(tokenHash) {
       await database.queryRows('DELETE FROM sessions WHERE token_hash = $1', [tokenHash]);
     },
+
+    async deleteAllSessions(memberId) {
+      await database.queryRows('DELETE FROM sessions WHERE member_id = $1', [memberId]);
+    },
   };
 }

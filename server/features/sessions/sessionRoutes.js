@@ -10,4 +10,13 @@ export function registerSessionRoutes(server, { repositories }) {
       return reply.code(204).send();
     },
   });
+
+  server.post('/auth/sign-out-all', {
+    config: { accessPolicy: 'account' },
+    schema: { summary: 'Revoke every session token of the account', description: 'Returns 204.' },
+    async handler(request, reply) {
+      await repositories.sessions.deleteAllSessions(request.account.id);
+      return reply.code(204).send();
+    },
+  });
 }

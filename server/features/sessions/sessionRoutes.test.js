@@ -1,3 +1,5 @@
+import { createSession } from './sessionService.js';
+import { createApiCaller } from '../../../dev/testing/createApiCaller.js';
 import { API_BACKENDS, setUpTestApi } from '../../../dev/testing/setUpTestApi.js';
 import { DAY_MS } from '../../../domain/dates.js';
 
@@ -9,6 +11,27 @@ describe.each(API_BACKENDS)('sessions on %s', (backend) => {
     await member.post('/auth/sign-out');
 
     expect(await member.get('/me')).toMatchObject({ status: 401, body: { code: 'unauthorized' } });
+  });
+
+  test.each(['member', 'coach'])(
+    "signing out of all devices revokes a %s's other token",
+    async (role) => {
+      const account = await api.createMember({ role });
+      const otherToken = await createSession(api.repositories, account, api.clock.now());
+
+      await account.post('/auth/sign-out-all');
+
+      expect((await createApiCaller(api.server, otherToken).get('/me')).status).toBe(401);
+    },
+  );
+
+  test('signing out of all devices leaves other accounts signed in', async () => {
+    const member = await api.createMember();
+    const otherMember = await api.createMember();
+
+    await member.post('/auth/sign-out-all');
+
+    expect((await otherMember.get('/me')).status).toBe(200);
   });
 
   test.each([

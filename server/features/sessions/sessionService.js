@@ -1,14 +1,11 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 
+import { hashSecret } from './hashSecret.js';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../../../domain/dates.js';
 
 const IDLE_TIMEOUT_MS_BY_ROLE = { member: 90 * DAY_MS, coach: 14 * DAY_MS };
 // Extending on every request would add a write to each read.
 const MIN_EXTENSION_MS = HOUR_MS;
-
-function hashToken(token) {
-  return createHash('sha256').update(token).digest('base64url');
-}
 
 function calculateExpiry(account, now) {
   return addMilliseconds(now, IDLE_TIMEOUT_MS_BY_ROLE[account.role]);
@@ -18,7 +15,7 @@ function calculateExpiry(account, now) {
 export async function createSession(repositories, account, now) {
   const token = randomBytes(32).toString('base64url');
   await repositories.sessions.insertSession({
-    tokenHash: hashToken(token),
+    tokenHash: hashSecret(token),
     memberId: account.id,
     expiresAt: calculateExpiry(account, now),
   });
@@ -27,7 +24,7 @@ export async function createSession(repositories, account, now) {
 
 /** Returns the account that token belongs to, or null when it is unknown or expired. */
 export async function authenticateToken(repositories, token, now) {
-  const tokenHash = hashToken(token);
+  const tokenHash = hashSecret(token);
   const session = await repositories.sessions.findSession(tokenHash);
   if (!session || new Date(session.expiresAt) <= now) {
     return null;
@@ -40,5 +37,5 @@ export async function authenticateToken(repositories, token, now) {
 }
 
 export async function revokeSession(repositories, token) {
-  await repositories.sessions.deleteSession(hashToken(token));
+  await repositories.sessions.deleteSession(hashSecret(token));
 }

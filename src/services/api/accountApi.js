@@ -1,3 +1,3 @@
-export function createAccountApi() {
-  return {};
+export function createAccountApi(client) {
+  return { deleteAccount: () => client.delete('/me') };
 }
