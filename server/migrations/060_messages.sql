@@ -11,3 +11,9 @@ CREATE TABLE messages (
 );
 CREATE INDEX messages_sent_at_index ON messages (member_id, sent_at, sequence_number);
 CREATE INDEX messages_unread_index ON messages (member_id) WHERE read_at IS NULL;
+
+-- When each member was last e-mailed about a coach's message.
+CREATE TABLE message_notices (
+  member_id uuid PRIMARY KEY REFERENCES members ON DELETE CASCADE,
+  sent_at timestamptz(3) NOT NULL
+);

@@ -4,6 +4,8 @@ CREATE TABLE programmes (
   summary text NOT NULL,
   pillar pillar NOT NULL,
   conditions text[] NOT NULL DEFAULT '{}',
+  -- When set, the programme is suggested only to members with this condition.
+  focus_condition text,
   weeks integer NOT NULL,
   week_titles text[] NOT NULL,
   archived_at timestamptz(3)
@@ -31,6 +33,7 @@ CREATE TABLE enrolments (
   PRIMARY KEY (member_id, id)
 );
 CREATE UNIQUE INDEX enrolments_active_index ON enrolments (member_id) WHERE status = 'active';
+CREATE INDEX enrolments_started_at_index ON enrolments (member_id, started_at, sequence_number);
 
 CREATE TABLE task_ticks (
   member_id uuid NOT NULL,

@@ -1,3 +1,6 @@
-export function createProgrammeApi() {
-  return {};
+export function createProgrammeApi(client) {
+  return {
+    listProgrammes: () => client.get('/programmes'),
+    getProgramme: (id) => client.get(`/programmes/${encodeURIComponent(id)}`),
+  };
 }
