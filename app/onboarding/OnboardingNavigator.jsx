@@ -1,3 +1,8 @@
+import ProfileBuilderScreen from './ProfileBuilderScreen';
+import ScreenStack from '../../src/components/shell/ScreenStack';
+
+const SCREENS = { ProfileBuilder: ProfileBuilderScreen };
+
 export default function OnboardingNavigator() {
-  return null;
+  return <ScreenStack screens={SCREENS} />;
 }
