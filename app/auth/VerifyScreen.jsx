@@ -1,0 +1,67 @@
+import { useEffect, useState } from 'react';
+
+import AuthLink from './components/AuthLink';
+import AuthScreen from './components/AuthScreen';
+import ResendButton from './components/ResendButton';
+import VerifyForm from './components/VerifyForm';
+import { useLockout } from './LockoutContext';
+import { EMAIL_CODE_LENGTH, EMAIL_CODE_LIFETIME_MINUTES } from '../../domain/auth';
+import Card from '../../src/components/Card';
+import EmptyState from '../../src/components/EmptyState';
+import ScreenHeader from '../../src/components/shell/ScreenHeader';
+import Text from '../../src/components/Text';
+import { useIsKeyboardVisible } from '../../src/hooks/useIsKeyboardVisible';
+
+/** Route params: `email`, and the activation `code`, which is null for a sign-in. */
+export default function VerifyScreen({ navigation, route }) {
+  const { code, email } = route.params;
+  const { isLocked } = useLockout();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const [resendCount, setResendCount] = useState(0);
+
+  useEffect(() => {
+    if (isLocked) {
+      navigation.goBack();
+    }
+  }, [isLocked, navigation]);
+
+  const activationHint = (
+    <>
+      <Text variant="secondary" isCentered>
+        If you are new here, or you deleted your account, you need a new activation code first.
+      </Text>
+      <AuthLink
+        question="Have one?"
+        label="Enter an activation code"
+        onPress={() => navigation.popTo('Welcome', { isSignIn: false })}
+      />
+    </>
+  );
+
+  return (
+    <AuthScreen
+      header={<ScreenHeader title="Verify it’s you" hasBackButton />}
+      footer={!code && activationHint}
+    >
+      {!isKeyboardVisible && (
+        <EmptyState
+          icon="mail-unread"
+          title="Check your e-mail"
+          message="Nothing there? Look in your junk folder too."
+        />
+      )}
+      <Card>
+        <Text tone="secondaryText">
+          Enter the {EMAIL_CODE_LENGTH}-digit code sent to <Text isBold>{email}</Text>. It works for{' '}
+          {EMAIL_CODE_LIFETIME_MINUTES} minutes.
+        </Text>
+        {/* The key discards the digits and the error of the code that a resend replaced. */}
+        <VerifyForm key={resendCount} email={email} />
+      </Card>
+      <ResendButton
+        credentials={{ code, email }}
+        onResent={() => setResendCount(resendCount + 1)}
+      />
+    </AuthScreen>
+  );
+}
