@@ -6,4 +6,5 @@ import { createServices } from '../src/services/createServices';
 
 const services = createServices(createDevelopmentAdapters());
 
+services.backgroundTask.defineTask(services.healthSync.syncInBackground);
 registerRootComponent(() => <App services={services} />);

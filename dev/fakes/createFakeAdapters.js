@@ -58,13 +58,34 @@ function createFakeClipboard() {
   return { copiedTexts, copyText: async (text) => copiedTexts.push(text) };
 }
 
+function createFakeBackgroundTask() {
+  let registeredIntervalMs = null;
+  return {
+    defineTask() {},
+    async registerTask(minIntervalMs) {
+      registeredIntervalMs = minIntervalMs;
+    },
+    async unregisterTask() {
+      registeredIntervalMs = null;
+    },
+    getRegisteredIntervalMs: () => registeredIntervalMs,
+  };
+}
+
+async function hashTextWithWebCrypto(text) {
+  const hash = await crypto.subtle.digest('SHA-256', new TextEncoder().encode(text));
+  return Array.from(new Uint8Array(hash), (byte) => byte.toString(16).padStart(2, '0')).join('');
+}
+
 /** In-memory counterparts of the device adapters. Their extra members let a test drive and inspect them. */
 export function createFakeAdapters() {
   return {
     appState: createFakeAppState(),
+    backgroundTask: createFakeBackgroundTask(),
     clipboard: createFakeClipboard(),
     crypto: createFakeCrypto(),
     DateTimePicker: FakeDateTimePicker,
+    digest: { hashText: hashTextWithWebCrypto },
     files: createFakeFiles(),
     haptics: { playSelection() {} },
     links: createFakeLinks(),

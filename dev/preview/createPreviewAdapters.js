@@ -1,6 +1,7 @@
 import { appState } from '../../src/services/device/appState';
 import { clipboard } from '../../src/services/device/clipboard';
 import { clock } from '../../src/services/device/clock';
+import { createFakeHealthSource } from '../fakeHealth';
 import { createFakeAdapters } from '../fakes/createFakeAdapters';
 
 function createBrowserStorage(prefix) {
@@ -32,16 +33,23 @@ const browserNetwork = {
   },
 };
 
-/** The fakes, with the browser's own storage, clock and connection. `?apiPort=` selects another API. */
+/**
+ * The fakes, with the browser's own storage, clock and connection. In the page's URL, `apiPort`
+ * selects another API, and `healthSource` and `healthPermission` configure the fake HealthSource.
+ */
 export function createPreviewAdapters(defaultApiPort) {
-  const apiPort = new URLSearchParams(location.search).get('apiPort') ?? defaultApiPort;
+  const parameters = Object.fromEntries(new URLSearchParams(location.search));
   const fakeAdapters = createFakeAdapters();
   return {
     ...fakeAdapters,
-    apiUrl: `http://${location.hostname}:${apiPort}`,
+    apiUrl: `http://${location.hostname}:${parameters.apiPort ?? defaultApiPort}`,
     appState,
     clipboard,
     clock,
+    healthSource: createFakeHealthSource(
+      { clock, links: fakeAdapters.links },
+      { source: parameters.healthSource, permission: parameters.healthPermission },
+    ),
     httpAdapter: 'xhr',
     links: {
       ...fakeAdapters.links,

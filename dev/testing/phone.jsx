@@ -5,6 +5,7 @@ import { createServices } from '../../src/services/createServices';
 import { createFakeApi } from '../fakeApi';
 import { setUpApiLifecycle } from './setUpApiLifecycle';
 import { createFakeTransport } from '../fakeApi/createFakeTransport';
+import { createFakeHealthSource } from '../fakeHealth';
 import { createFakeAdapters } from '../fakes/createFakeAdapters';
 
 export function setUpFakeApi() {
@@ -15,12 +16,14 @@ export function setUpFakeApi() {
 export function createPhone(api) {
   const adapters = createFakeAdapters();
   const transport = createFakeTransport(api.server, adapters.network);
+  const clock = { now: api.clock.now, getTimeZone: () => 'UTC' };
   return {
     ...adapters,
     transport,
     apiUrl: 'http://localhost',
     httpAdapter: transport.httpAdapter,
-    clock: { now: api.clock.now, getTimeZone: () => 'UTC' },
+    clock,
+    healthSource: createFakeHealthSource({ ...adapters, clock }),
   };
 }
 

@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { appState } from './appState';
+import { backgroundTask } from './backgroundTask';
 import { clipboard } from './clipboard';
 import { clock } from './clock';
 import { crypto } from './crypto';
 import DateTimePicker from './DateTimePicker';
+import { digest } from './digest';
 import { files } from './files';
 import { haptics } from './haptics';
 import { links } from './links';
@@ -18,10 +20,12 @@ import { createSplashScreen } from './splashScreen';
 export function createDeviceAdapters() {
   return {
     appState,
+    backgroundTask,
     clipboard,
     clock,
     crypto,
     DateTimePicker,
+    digest,
     files,
     haptics,
     httpAdapter: 'xhr',
