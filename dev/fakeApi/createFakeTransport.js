@@ -12,6 +12,7 @@ export function createFakeTransport(server, network) {
       headers: config.headers.toJSON(),
       payload: config.data,
     });
+    config.onUploadProgress?.({ progress: 1 });
     const data =
       config.responseType === 'arraybuffer'
         ? new Uint8Array(response.rawPayload).buffer

@@ -8,7 +8,6 @@ import ListRow from '../../../../../src/components/ListRow';
 import { useViewedMember } from '../../../../../src/context/ViewedMemberContext';
 import { useTodayDate } from '../../../../../src/hooks/useDeviceState';
 import { formatDayAndTime } from '../../../../../src/utils/dateFormat';
-import { openTab } from '../../../openTab';
 
 function describeSource(source, isOwner) {
   const manualLabel = isOwner ? 'Entered by you' : 'Entered by the member';
@@ -23,7 +22,7 @@ function ReadingRow({ reading }) {
 
   function openReading() {
     if (reading.labResultId) {
-      openTab(navigation, 'Track', { segment: 'labs' });
+      navigation.navigate('LabResult', { labResultId: reading.labResultId });
     } else {
       navigation.navigate('BiometricForm', { reading });
     }

@@ -1,0 +1,34 @@
+import { createLabApi } from './labApi';
+
+const FILE = { fileName: 'report.pdf', formDataPart: new Blob(['%PDF-1.7']) };
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+describe.each([
+  ['an upload', 'onUploadProgress', (labApi) => labApi.uploadFile({ file: FILE })],
+  ['a download', 'onDownloadProgress', (labApi) => labApi.downloadFile('id')],
+])('%s', (description, progressHandlerName, startTransfer) => {
+  let config;
+
+  beforeEach(() => {
+    const sendRequest = jest.fn(() => new Promise(() => {}));
+    startTransfer(createLabApi({ sendRequest }));
+    [config] = sendRequest.mock.lastCall;
+  });
+
+  test('is aborted after 15 s without progress', () => {
+    jest.advanceTimersByTime(15_000);
+
+    expect(config.signal.aborted).toBe(true);
+  });
+
+  test('continues past 15 s while it makes progress', () => {
+    jest.advanceTimersByTime(14_000);
+    config[progressHandlerName]({ progress: 0.5 });
+    jest.advanceTimersByTime(14_000);
+
+    expect(config.signal.aborted).toBe(false);
+    expect(config.timeout).toBe(0);
+  });
+});
