@@ -11,3 +11,13 @@ export function calculateProgress(tasks, doneTaskIds) {
     isComplete: openTasks.length === 0,
   };
 }
+
+export function findActiveEnrolment(enrolments) {
+  return enrolments.find(({ status }) => status === 'active');
+}
+
+/** Returns the active enrolment in programmeId, or else the first completed one in enrolments. */
+export function findCurrentEnrolment(enrolments, programmeId) {
+  const candidates = enrolments.filter((enrolment) => enrolment.programmeId === programmeId);
+  return findActiveEnrolment(candidates) ?? candidates.find(({ status }) => status === 'completed');
+}

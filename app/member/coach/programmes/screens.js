@@ -1,1 +1,3 @@
-export const PROGRAMME_SCREENS = {};
+import ProgrammeDetailScreen from './ProgrammeDetailScreen';
+
+export const PROGRAMME_SCREENS = { ProgrammeDetail: ProgrammeDetailScreen };

@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+
+import CoachHeader from './components/CoachHeader';
+import EmptyThread from './components/EmptyThread';
+import MessageComposer from './components/MessageComposer';
+import MessageList from './components/MessageList';
+import { NO_COACH_MESSAGE } from './noCoachMessage';
+import { useMessagesQuery } from './useMessagesQuery';
+import { useReadReceipts } from './useReadReceipts';
+import Notice from '../../../../src/components/Notice';
+import { SPACE } from '../../../../src/constants/layout';
+import { useViewedMember } from '../../../../src/context/ViewedMemberContext';
+import { useHasLargeText } from '../../../../src/hooks/useHasLargeText';
+import { useIsKeyboardVisible } from '../../../../src/hooks/useIsKeyboardVisible';
+
+/** The thread, for either role. draft is from useMessageDraft; renderAccessory goes to the composer. */
+export default function MessagesSegment({ Layout, draft, renderAccessory }) {
+  const { member, isOwner } = useViewedMember();
+  const hasLargeText = useHasLargeText();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const query = useMessagesQuery();
+  useReadReceipts(query.data?.items);
+
+  // The polled response shows a change of coach before the stored account does.
+  const { coachId, coachName } = query.data ?? member;
+  const hasMessages = query.data?.items.length > 0;
+  const header = isOwner && coachId ? <CoachHeader coachName={coachName} /> : null;
+  const isHeaderPinned = !hasLargeText && !isKeyboardVisible;
+  const Thread = hasMessages ? MessageList : EmptyThread;
+
+  return (
+    <Layout query={query}>
+      {isHeaderPinned && <View style={styles.header}>{header}</View>}
+      <Thread query={query} header={isHeaderPinned ? null : header} />
+      <View style={styles.footer}>
+        {coachId && <MessageComposer draft={draft} renderAccessory={renderAccessory} />}
+        {!coachId && hasMessages && <Notice message={NO_COACH_MESSAGE} />}
+      </View>
+    </Layout>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: SPACE.lg },
+  footer: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.md },
+});

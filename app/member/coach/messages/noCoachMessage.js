@@ -1,0 +1,1 @@
+export const NO_COACH_MESSAGE = 'Your coach will be assigned soon';
