@@ -1,0 +1,90 @@
+CREATE FUNCTION admin_internal.validate_programme() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  known_conditions CONSTANT text[] := admin_internal.list_conditions();
+BEGIN
+  PERFORM admin_internal.assert_content_id('id', NEW.id);
+  PERFORM admin_internal.assert_text('title', NEW.title, 120);
+  PERFORM admin_internal.assert_text('summary', NEW.summary, 300);
+  PERFORM admin_internal.assert_one_of('condition', condition, known_conditions)
+    FROM unnest(NEW.conditions) AS condition;
+  PERFORM admin_internal.assert_one_of('focus_condition', NEW.focus_condition, known_conditions)
+    WHERE NEW.focus_condition IS NOT NULL;
+  PERFORM admin_internal.assert_in_range('weeks', NEW.weeks, 1, 52);
+  PERFORM admin_internal.assert_valid(
+    cardinality(NEW.week_titles) = NEW.weeks,
+    'week_titles', 'an array of length ' || NEW.weeks, NEW.week_titles::text
+  );
+  PERFORM admin_internal.assert_text('week title', week_title, 120)
+    FROM unnest(NEW.week_titles) AS week_title;
+  RETURN NEW;
+END
+$$;
+
+CREATE TRIGGER programmes_validation_trigger BEFORE INSERT OR UPDATE ON programmes
+  FOR EACH ROW EXECUTE FUNCTION admin_internal.validate_programme();
+
+CREATE FUNCTION admin_internal.validate_task() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  field_suffix CONSTANT text := ' of task ' || NEW.id;
+BEGIN
+  PERFORM admin_internal.assert_content_id('task id', NEW.id);
+  PERFORM admin_internal.assert_text('text' || field_suffix, NEW.text, 300);
+  PERFORM admin_internal.assert_one_of(
+    'action' || field_suffix, NEW.action, '{log_food, add_biometric, log_activity, message_coach}'
+  ) WHERE NEW.action IS NOT NULL;
+  -- Diastolic pressure has no form of its own: the systolic form takes both.
+  PERFORM admin_internal.assert_one_of(
+    'biometric_type' || field_suffix,
+    NEW.biometric_type,
+    array_remove(admin_internal.list_biometric_types(), 'diastolic')
+  ) WHERE NEW.biometric_type IS NOT NULL OR NEW.action = 'add_biometric';
+  PERFORM admin_internal.assert_valid(
+    EXISTS (SELECT FROM articles WHERE id = NEW.article_id),
+    'article_id' || field_suffix, 'the id of an article', NEW.article_id
+  ) WHERE NEW.article_id IS NOT NULL;
+  RETURN NEW;
+END
+$$;
+
+CREATE TRIGGER programme_tasks_validation_trigger BEFORE INSERT OR UPDATE ON programme_tasks
+  FOR EACH ROW EXECUTE FUNCTION admin_internal.validate_task();
+
+CREATE FUNCTION admin_internal.assert_tasks_cover_weeks(programme programmes)
+RETURNS void LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM admin_internal.assert_in_range('week of task ' || id, week, 1, programme.weeks)
+  FROM programme_tasks WHERE programme_id = programme.id;
+
+  FOR week_number IN 1..programme.weeks LOOP
+    PERFORM FROM programme_tasks WHERE programme_id = programme.id AND week = week_number;
+    IF NOT FOUND THEN
+      RAISE EXCEPTION 'programme % has no task in week %', quote_literal(programme.id), week_number
+        USING ERRCODE = 'check_violation';
+    END IF;
+  END LOOP;
+END
+$$;
+
+CREATE FUNCTION admin_internal.validate_programme_weeks() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM admin_internal.assert_tasks_cover_weeks(programmes) FROM programmes WHERE id = NEW.id;
+  RETURN NULL;
+END
+$$;
+
+CREATE FUNCTION admin_internal.validate_task_weeks() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM admin_internal.assert_tasks_cover_weeks(programmes)
+  FROM programmes WHERE id IN (OLD.programme_id, NEW.programme_id);
+  RETURN NULL;
+END
+$$;
+
+-- Deferred to the commit, because a programme and its tasks are written by separate statements.
+CREATE CONSTRAINT TRIGGER programmes_weeks_trigger
+  AFTER INSERT OR UPDATE OF weeks ON programmes INITIALLY DEFERRED
+  FOR EACH ROW EXECUTE FUNCTION admin_internal.validate_programme_weeks();
+
+CREATE CONSTRAINT TRIGGER programme_tasks_weeks_trigger
+  AFTER INSERT OR UPDATE OF programme_id, week OR DELETE ON programme_tasks INITIALLY DEFERRED
+  FOR EACH ROW EXECUTE FUNCTION admin_internal.validate_task_weeks();
