@@ -74,7 +74,8 @@ export async function readPrescribableConcepts(filePath) {
   await streamLines(filePath, (fields, lineNumber) => {
     const concept = parseLine(fields, lineNumber);
     if (concept) {
-      conceptsByRxcui.set(concept.rxcui, concept);
+      // In V8 a substring keeps its whole chunk of the file in memory, and a copy does not.
+      conceptsByRxcui.set(concept.rxcui, structuredClone(concept));
     }
   }).catch((cause) => {
     throw new Error(`Cannot read ${filePath} as an uncompressed UTF-8 RXNCONSO.RRF`, { cause });
