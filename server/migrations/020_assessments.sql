@@ -27,3 +27,4 @@ CREATE TABLE recommendations (
   sequence_number bigint GENERATED ALWAYS AS IDENTITY,
   PRIMARY KEY (member_id, id)
 );
+CREATE INDEX recommendations_page_index ON recommendations (member_id, created_at, sequence_number);

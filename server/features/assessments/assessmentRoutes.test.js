@@ -3,6 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { buildAnswers, postAssessment } from '../../../dev/testing/assessments.js';
 import { API_BACKENDS, setUpTestApi } from '../../../dev/testing/setUpTestApi.js';
 
+async function listRecommendations(member) {
+  return (await member.get('/recommendations')).body.items;
+}
+
 describe.each(API_BACKENDS)('on %s', (backend) => {
   const api = setUpTestApi(backend);
   let member;
@@ -71,6 +75,60 @@ describe.each(API_BACKENDS)('on %s', (backend) => {
     });
   });
 
+  describe('nutrition recommendations', () => {
+    let recommendation;
+
+    beforeEach(async () => {
+      await postAssessment(member, 'nutrition', 2, { fish: 1 });
+      [recommendation] = await listRecommendations(member);
+    });
+
+    test('an answer below 2 gives one, with coachId "system"', async () => {
+      expect(await listRecommendations(member)).toMatchObject([
+        { coachId: 'system', questionId: 'fish', pillar: 'nutrition', done: false },
+      ]);
+    });
+
+    test('a retake with the same answers adds no duplicate', async () => {
+      await postAssessment(member, 'nutrition', 2, { fish: 1 });
+
+      expect(await listRecommendations(member)).toEqual([recommendation]);
+    });
+
+    test('a retake with other answers replaces the open ones', async () => {
+      await postAssessment(member, 'nutrition', 2, { fruit: 0 });
+
+      expect(await listRecommendations(member)).toMatchObject([{ questionId: 'fruit' }]);
+    });
+
+    test.each([1, 4])('a retake that answers %i leaves a done one as it is', async (value) => {
+      await member.patch(`/recommendations/${recommendation.id}`, { done: true });
+
+      await postAssessment(member, 'nutrition', 2, { fish: value });
+
+      expect(await listRecommendations(member)).toEqual([{ ...recommendation, done: true }]);
+    });
+
+    test("a retake keeps the coach's recommendations", async () => {
+      const coach = await api.createCoach();
+      const coachedMember = await api.createMember({ coachId: coach.id });
+      await coach.post(`/recommendations?memberId=${coachedMember.id}`, {
+        pillar: 'nutrition',
+        text: 'Try oats',
+      });
+
+      await postAssessment(coachedMember, 'nutrition', 4);
+
+      expect(await listRecommendations(coachedMember)).toMatchObject([{ text: 'Try oats' }]);
+    });
+
+    test('lifestyle answers change none', async () => {
+      await postAssessment(member, 'lifestyle', 0);
+
+      expect(await listRecommendations(member)).toEqual([recommendation]);
+    });
+  });
+
   describe('GET /assessments', () => {
     beforeEach(async () => {
       await postAssessment(member, 'nutrition', 2);
@@ -90,5 +148,16 @@ describe.each(API_BACKENDS)('on %s', (backend) => {
 
       expect(body.items).toMatchObject([{ kind: 'nutrition' }]);
     });
+  });
+});
+
+describe('concurrent requests', () => {
+  const api = setUpTestApi();
+
+  test('that save the same nutrition answers store each recommendation once', async () => {
+    const member = await api.createMember();
+    await Promise.all(Array.from({ length: 4 }, () => postAssessment(member, 'nutrition', 0)));
+
+    expect(await listRecommendations(member)).toHaveLength(10);
   });
 });
