@@ -30,7 +30,9 @@ export default function LabResultForm({ title, storedResult, takenAt }) {
     defaultValues: buildDefaultValues({ storedResult, units: member.units, takenAt }),
   });
   const testChoice = useWatch({ control, name: 'testChoice' });
-  const closeScreen = useDiscardConfirmation(Object.keys(formState.dirtyFields).length > 0);
+  const { dirtyFields, isDirty } = formState;
+  const hasEntry = Boolean(dirtyFields.value || dirtyFields.otherTest || dirtyFields.takenAt);
+  const closeScreen = useDiscardConfirmation(storedResult ? isDirty : hasEntry);
   const checkScoredResult = useScoredResultCheck((message) => setError('value', { message }));
   const { saveResult, deleteResult } = useLabResultRequests(storedResult);
   const save = useApiMutation(saveResult, {
@@ -41,7 +43,7 @@ export default function LabResultForm({ title, storedResult, takenAt }) {
   const canUpload = isOwner && !storedResult;
 
   function selectTest(test) {
-    setValue('testChoice', test);
+    setValue('testChoice', test, { shouldDirty: true });
     setValue('unitText', suggestUnit(test, getValues('unitText')));
     clearErrors();
   }
