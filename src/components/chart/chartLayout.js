@@ -3,6 +3,7 @@ import { roundTo } from '../../../domain/numbers';
 
 const PLOT_MARGIN = { top: 10, right: 8, bottom: 24, left: 44 };
 const TICK_INTERVAL_COUNT = 3;
+const MIN_WIDTH_FOR_MIDDLE_TICK = 240;
 
 /** Returns the smallest round step (1, 2 or 5 times a power of ten) that is at least minStep. */
 function getRoundStep(minStep) {
@@ -21,6 +22,20 @@ function calculateTickValues(values) {
   return Array.from({ length: tickCount }, (_, index) =>
     roundTo((firstMultiple + index) * step, 4),
   );
+}
+
+function calculateDateTicks(startDate, endDate, plot) {
+  const startTick = { date: startDate, x: plot.left, anchor: 'start' };
+  const endTick = { date: endDate, x: plot.right, anchor: 'end' };
+  if (plot.right - plot.left < MIN_WIDTH_FOR_MIDDLE_TICK) {
+    return [startTick, endTick];
+  }
+  const middleDate = addDays(startDate, Math.ceil(countDaysBetween(startDate, endDate) / 2));
+  return [
+    startTick,
+    { date: middleDate, x: (plot.left + plot.right) / 2, anchor: 'middle' },
+    endTick,
+  ];
 }
 
 /**
@@ -61,15 +76,7 @@ export function calculateChartLayout({
       points.map((point) => ({ ...point, x: getX(point.date), y: getY(point.value) })),
     ),
     valueTicks: tickValues.map((value) => ({ value, y: getY(value) })),
-    dateTicks: [
-      { date: startDate, x: plot.left, anchor: 'start' },
-      {
-        date: addDays(startDate, Math.floor(dayCount / 2)),
-        x: (plot.left + plot.right) / 2,
-        anchor: 'middle',
-      },
-      { date: endDate, x: plot.right, anchor: 'end' },
-    ],
+    dateTicks: calculateDateTicks(startDate, endDate, plot),
   };
 }
 
