@@ -1,3 +1,5 @@
+import { calculateSum } from './numbers.js';
+
 export const ACTIVITY_SOURCES = ['health_connect', 'healthkit', 'manual'];
 export const ACTIVITY_LIMITS = {
   exerciseMinutes: { min: 0, max: 1_440 },
@@ -31,4 +33,21 @@ export function mergeActivityRecords(records) {
       records: dateRecords,
     };
   });
+}
+
+/** day is a result of mergeActivityRecords, or undefined. */
+export function findManualRecord(day) {
+  return day?.records.find((record) => record.source === 'manual') ?? null;
+}
+
+/** Sums each of ACTIVITY_FIELDS over entries, and omits a field for which no entry has a value. */
+export function sumActivityTotals(entries) {
+  const totals = {};
+  for (const field of ACTIVITY_FIELDS) {
+    const values = entries.map((entry) => entry?.[field]).filter(Number.isInteger);
+    if (values.length > 0) {
+      totals[field] = calculateSum(values);
+    }
+  }
+  return totals;
 }

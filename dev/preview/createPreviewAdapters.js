@@ -1,3 +1,4 @@
+import { createBrowserFiles } from './createBrowserFiles';
 import { appState } from '../../src/services/device/appState';
 import { clipboard } from '../../src/services/device/clipboard';
 import { clock } from '../../src/services/device/clock';
@@ -46,6 +47,7 @@ export function createPreviewAdapters(defaultApiPort) {
     appState,
     clipboard,
     clock,
+    files: createBrowserFiles(),
     healthSource: createFakeHealthSource(
       { clock, links: fakeAdapters.links },
       { source: parameters.healthSource, permission: parameters.healthPermission },

@@ -1,1 +1,7 @@
-export const ACTIVITY_SCREENS = {};
+import ActivityFormScreen from './ActivityFormScreen';
+import ConnectDevicesScreen from './ConnectDevicesScreen';
+
+export const ACTIVITY_SCREENS = {
+  ActivityForm: ActivityFormScreen,
+  ConnectDevices: ConnectDevicesScreen,
+};

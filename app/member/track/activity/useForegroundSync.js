@@ -1,1 +1,17 @@
-export function useForegroundSync() {}
+import { useEffect } from 'react';
+
+import { useServices } from '../../../../src/context/ServicesContext';
+import { useIsInForeground, useIsOnline } from '../../../../src/hooks/useDeviceState';
+
+/** Runs a sync that is due on opening the app, on returning to it and on going back online. */
+export function useForegroundSync() {
+  const { healthSync } = useServices();
+  const isInForeground = useIsInForeground();
+  const isOnline = useIsOnline();
+
+  useEffect(() => {
+    if (isInForeground && isOnline) {
+      healthSync.syncIfDue();
+    }
+  }, [healthSync, isInForeground, isOnline]);
+}
