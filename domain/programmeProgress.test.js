@@ -1,4 +1,4 @@
-import { calculateProgress } from './programmeProgress.js';
+import { calculateProgress, findCurrentEnrolment } from './programmeProgress.js';
 
 const TASKS = [
   { id: 'a', week: 1 },
@@ -20,4 +20,14 @@ test('counts neither a repeated id nor the id of another task', () => {
     doneTaskCount: 1,
     isComplete: false,
   });
+});
+
+test.each([
+  [['completed', 'active'], 'active'],
+  [['left', 'completed'], 'completed'],
+  [['left'], undefined],
+])('of enrolments with statuses %j, the current one is %s', (statuses, expectedStatus) => {
+  const enrolments = statuses.map((status) => ({ programmeId: 'move-more', status }));
+
+  expect(findCurrentEnrolment(enrolments, 'move-more')?.status).toBe(expectedStatus);
 });

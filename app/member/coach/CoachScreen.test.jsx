@@ -61,6 +61,16 @@ test('joining a second programme leaves the first, after asking', async () => {
   ]);
 });
 
+test('leaving a programme offers to join it again', async () => {
+  await launchWithProgramme('move-more', 1);
+  await pressButton(/Move more/);
+
+  await pressButton('Leave programme');
+  await pressButton('Leave');
+
+  expect(await screen.findByText('Join programme')).toBeOnTheScreen();
+});
+
 test('a task opens the form for its biometricType', async () => {
   await launchWithProgramme('lower-blood-pressure', 0);
   await pressButton(/Lower your blood pressure/);

@@ -1,3 +1,4 @@
+import { postAssessment } from '../../../dev/testing/assessments.js';
 import { joinProgramme } from '../../../dev/testing/coaching.js';
 import { API_BACKENDS, setUpTestApi } from '../../../dev/testing/setUpTestApi.js';
 import { DAY_MS } from '../../../domain/dates.js';
@@ -71,36 +72,44 @@ describe.each(API_BACKENDS)('on %s', (backend) => {
     expect((await untickTask(enrolment, 'eat-well-6-3')).body.status).toBe('completed');
   });
 
-  describe('the task bonus', () => {
-    async function getTaskBonus() {
-      return (await member.get('/scores/current')).body.taskBonus;
+  describe('on a lifestyle score of 50', () => {
+    async function getLifestyleScore() {
+      return (await member.get('/scores/current')).body.lifestyle;
     }
+
+    beforeEach(() => postAssessment(member, 'lifestyle', 2));
+
+    test("a tick updates the day's stored row", async () => {
+      await joinProgramme(member, 'eat-well', 1);
+
+      expect((await member.get('/scores')).body.items).toMatchObject([{ lifestyle: 51 }]);
+    });
 
     test('six ticks in 7 days add 5 points', async () => {
       await joinProgramme(member, 'eat-well', 6);
 
-      expect(await getTaskBonus()).toBe(5);
+      expect(await getLifestyleScore()).toBe(55);
     });
 
     test('8 days later they add 0, with no write in between', async () => {
       await joinProgramme(member, 'eat-well', 6);
       api.clock.advanceTime(8 * DAY_MS);
 
-      expect(await getTaskBonus()).toBe(0);
+      expect(await getLifestyleScore()).toBe(50);
     });
 
     test('unticking removes the point', async () => {
       const enrolment = await joinProgramme(member, 'eat-well', 2);
       await untickTask(enrolment, 'eat-well-1-1');
 
-      expect(await getTaskBonus()).toBe(1);
+      expect(await getLifestyleScore()).toBe(51);
     });
 
     test('ticks in a programme that was left still count', async () => {
       const enrolment = await joinProgramme(member, 'eat-well', 2);
       await member.post(`/enrolments/${enrolment.id}/leave`);
 
-      expect(await getTaskBonus()).toBe(2);
+      expect(await getLifestyleScore()).toBe(52);
     });
   });
 });

@@ -1,4 +1,5 @@
 import { loadProgrammeContent } from './programmeContent.js';
+import { postAssessment } from '../../../dev/testing/assessments.js';
 import { joinProgramme } from '../../../dev/testing/coaching.js';
 import { API_BACKENDS, setUpTestApi } from '../../../dev/testing/setUpTestApi.js';
 
@@ -48,6 +49,15 @@ describe.each(API_BACKENDS)('on %s', (backend) => {
     expect((await member.get('/programmes')).body.items[0]).toMatchObject({
       id: 'lower-blood-pressure',
       reason: 'Suggested because your profile lists high blood pressure',
+    });
+  });
+
+  test('the weakest pillar comes from the lifestyle assessment', async () => {
+    await postAssessment(member, 'lifestyle', 3, { coping: 0 });
+
+    expect((await member.get('/programmes')).body.items[0]).toMatchObject({
+      id: 'stress-less',
+      reason: 'Suggested because stress is your lowest score',
     });
   });
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { postAssessment } from '../../../dev/testing/assessments.js';
 import { createCoachedMember } from '../../../dev/testing/coaching.js';
 import { API_BACKENDS, setUpTestApi } from '../../../dev/testing/setUpTestApi.js';
 
@@ -57,13 +58,8 @@ describe.each(API_BACKENDS)('on %s', (backend) => {
   });
 
   test('a coach cannot overwrite a system recommendation', async () => {
-    const { id } = await api.repositories.recommendations.saveRecommendation(member.id, {
-      id: randomUUID(),
-      coachId: 'system',
-      pillar: 'nutrition',
-      text: 'Add a vegetable',
-      createdAt: '2027-01-01T09:00:00.000Z',
-    });
+    await postAssessment(member, 'nutrition', 0);
+    const [{ id }] = await listRecommendations();
 
     expect((await postRecommendation({ id })).status).toBe(400);
   });

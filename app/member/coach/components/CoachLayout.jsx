@@ -2,6 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 
 import Screen from '../../../../src/components/Screen';
 import SegmentedControl from '../../../../src/components/SegmentedControl';
+import { useIsKeyboardVisible } from '../../../../src/hooks/useIsKeyboardVisible';
 
 const SEGMENT_OPTIONS = [
   { value: 'messages', label: 'Messages' },
@@ -13,6 +14,8 @@ const SEGMENT_OPTIONS = [
 export default function CoachLayout({ query, children }) {
   const navigation = useNavigation();
   const route = useRoute();
+  // With the keyboard open, a small phone has no room for both the control and the thread.
+  const isKeyboardVisible = useIsKeyboardVisible();
 
   return (
     <Screen
@@ -20,12 +23,14 @@ export default function CoachLayout({ query, children }) {
       query={query}
       isScrollable={false}
       toolbar={
-        <SegmentedControl
-          label="Coaching section"
-          options={SEGMENT_OPTIONS}
-          value={route.params.segment}
-          onChange={(segment) => navigation.setParams({ segment })}
-        />
+        !isKeyboardVisible && (
+          <SegmentedControl
+            label="Coaching section"
+            options={SEGMENT_OPTIONS}
+            value={route.params.segment}
+            onChange={(segment) => navigation.setParams({ segment })}
+          />
+        )
       }
     >
       {children}

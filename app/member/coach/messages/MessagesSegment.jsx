@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
 
 import CoachHeader from './components/CoachHeader';
 import EmptyThread from './components/EmptyThread';
@@ -30,7 +31,12 @@ export default function MessagesSegment({ Layout, draft, renderAccessory }) {
 
   return (
     <Layout query={query}>
-      {isHeaderPinned && <View style={styles.header}>{header}</View>}
+      {isHeaderPinned && header && (
+        <View style={styles.header}>
+          {header}
+          <Divider />
+        </View>
+      )}
       <Thread query={query} header={isHeaderPinned ? null : header} />
       <View style={styles.footer}>
         {coachId && <MessageComposer draft={draft} renderAccessory={renderAccessory} />}
@@ -41,6 +47,6 @@ export default function MessagesSegment({ Layout, draft, renderAccessory }) {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: SPACE.lg },
+  header: { gap: SPACE.xs, paddingHorizontal: SPACE.lg },
   footer: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.md },
 });
