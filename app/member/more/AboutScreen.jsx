@@ -1,3 +1,4 @@
+import MenuRow from './components/MenuRow';
 import appConfig from '../../../app.json';
 import InfoCard from '../../../src/components/InfoCard';
 import ListRow from '../../../src/components/ListRow';
@@ -42,6 +43,12 @@ export default function AboutScreen() {
           leading={<Logo size={44} />}
           title="Fourfold"
           subtitle={`Version ${appConfig.expo.version}`}
+        />
+        <MenuRow
+          icon="lock-closed"
+          tone="success"
+          title="Privacy notice"
+          routeName="PrivacyNotice"
         />
       </RowGroup>
       {TOPICS.map((topic) => (

@@ -97,8 +97,9 @@ test('lists what a coach viewed', async () => {
 
 test('saves a chosen unit', async () => {
   await pressButton('Units');
-
   await selectOption('lb');
+
+  await pressButton('Save');
 
   await waitFor(async () => expect((await getProfile()).units).toEqual({ weight: 'lb' }));
 });

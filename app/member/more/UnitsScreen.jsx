@@ -1,10 +1,16 @@
-import { useAccountSettings } from './useAccountSettings';
-import { CONVERTIBLE_MEASURES } from '../../../domain/units';
+import { useState } from 'react';
+
+import { CONVERTIBLE_MEASURES, getUnit } from '../../../domain/units';
 import Card from '../../../src/components/Card';
 import Field from '../../../src/components/form/Field';
 import UnitSelect from '../../../src/components/form/UnitSelect';
 import Screen from '../../../src/components/Screen';
+import SubmitButton from '../../../src/components/SubmitButton';
 import Text from '../../../src/components/Text';
+import { useServices } from '../../../src/context/ServicesContext';
+import { useAccount } from '../../../src/hooks/useAccount';
+import { useApiMutation } from '../../../src/hooks/useApiMutation';
+import { useDiscardConfirmation } from '../../../src/hooks/useDiscardConfirmation';
 
 const MEASURE_LABELS = {
   weight: 'Weight',
@@ -16,10 +22,25 @@ const MEASURE_LABELS = {
 };
 
 export default function UnitsScreen() {
-  const { settings, saveSettings } = useAccountSettings();
+  const { session } = useServices();
+  const account = useAccount();
+  const [units, setUnits] = useState(account.units);
+  const closeScreen = useDiscardConfirmation(
+    CONVERTIBLE_MEASURES.some(
+      (measure) => getUnit(measure, units) !== getUnit(measure, account.units),
+    ),
+  );
+  const save = useApiMutation(session.updateProfile, {
+    hasInlineError: true,
+    successMessage: 'Units saved',
+    onSuccess: () => closeScreen(),
+  });
 
   return (
-    <Screen title="Units">
+    <Screen
+      title="Units"
+      footer={<SubmitButton mutation={save} onPress={() => save.mutate({ units })} />}
+    >
       <Text tone="secondaryText">
         Choose the units you know best. Earlier readings are shown in them too.
       </Text>
@@ -29,8 +50,8 @@ export default function UnitsScreen() {
             <UnitSelect
               label={`${MEASURE_LABELS[measure]} unit`}
               measure={measure}
-              units={settings.units}
-              onChange={(units) => saveSettings({ units })}
+              units={units}
+              onChange={setUnits}
             />
           </Field>
         ))}
