@@ -34,6 +34,16 @@ async function recordFourFailures() {
   await repeatInSequence(4, () => client.requestActivation(UNKNOWN_CODE, email));
 }
 
+test('acceptance check 1: an issued code leads to step 1 and becomes used', async () => {
+  const code = await createActivationCode(api);
+
+  await submitActivationForm(code, email);
+  await enterSentEmailCode(api, email);
+
+  expect(await screen.findByText('Step 1 of 6')).toBeOnTheScreen();
+  expect((await api.repositories.auth.findActivationCode(code)).status).toBe('used');
+});
+
 describe('Welcome', () => {
   test('acceptance check 2: a used code shows "code already used"', async () => {
     await submitActivationForm(await createActivationCode(api, { status: 'used' }), email);
@@ -134,6 +144,12 @@ describe('Verify', () => {
     await enterSentEmailCode(api, email);
 
     expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  });
+
+  test('links back to the activation form', async () => {
+    await pressButton('Enter an activation code');
+
+    expect(await screen.findByLabelText('Activation code')).toBeOnTheScreen();
   });
 
   test("returns to Welcome's countdown on the fifth failure", async () => {

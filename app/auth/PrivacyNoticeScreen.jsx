@@ -1,3 +1,4 @@
+import Button from '../../src/components/Button';
 import InfoCard from '../../src/components/InfoCard';
 import Screen from '../../src/components/Screen';
 
@@ -51,12 +52,13 @@ const TOPICS = [
   },
 ];
 
-export default function PrivacyNoticeScreen() {
+export default function PrivacyNoticeScreen({ navigation }) {
   return (
     <Screen title="Privacy notice">
       {TOPICS.map((topic) => (
         <InfoCard key={topic.title} {...topic} />
       ))}
+      <Button label="Close" variant="secondary" onPress={navigation.goBack} />
     </Screen>
   );
 }

@@ -12,6 +12,18 @@ import ScreenHeader from '../../src/components/shell/ScreenHeader';
 import Text from '../../src/components/Text';
 import { useIsKeyboardVisible } from '../../src/hooks/useIsKeyboardVisible';
 
+/** Shown for every sign-in, since the server does not reveal which addresses have an account. */
+function ActivationHint({ onPress }) {
+  return (
+    <>
+      <Text variant="secondary" isCentered>
+        If you are new here, or you deleted your account, you need a new activation code first.
+      </Text>
+      <AuthLink question="Have one?" label="Enter an activation code" onPress={onPress} />
+    </>
+  );
+}
+
 /** Route params: `email`, and the activation `code`, which is null for a sign-in. */
 export default function VerifyScreen({ navigation, route }) {
   const { code, email } = route.params;
@@ -25,29 +37,22 @@ export default function VerifyScreen({ navigation, route }) {
     }
   }, [isLocked, navigation]);
 
-  const activationHint = (
-    <>
-      <Text variant="secondary" isCentered>
-        If you are new here, or you deleted your account, you need a new activation code first.
-      </Text>
-      <AuthLink
-        question="Have one?"
-        label="Enter an activation code"
-        onPress={() => navigation.popTo('Welcome', { isSignIn: false })}
-      />
-    </>
-  );
-
   return (
     <AuthScreen
       header={<ScreenHeader title="Verify it’s you" hasBackButton />}
-      footer={!code && activationHint}
+      footer={
+        code ? (
+          <AuthLink question="Not working?" label="Start again" onPress={navigation.goBack} />
+        ) : (
+          <ActivationHint onPress={() => navigation.popTo('Welcome', { isSignIn: false })} />
+        )
+      }
     >
       {!isKeyboardVisible && (
         <EmptyState
           icon="mail-unread"
           title="Check your e-mail"
-          message="Nothing there? Look in your junk folder too."
+          message="It may be in your junk folder."
         />
       )}
       <Card>

@@ -13,9 +13,14 @@ const MESSAGES_BY_CODE = {
   otp_invalid: 'That code is not right, or it has expired. Try again, or ask for a new one.',
 };
 
+/** The refusal that starts a lockout has Retry-After, as do the auth_locked responses after it. */
+function isLockoutError({ code, retryAfterSeconds }) {
+  return retryAfterSeconds > 0 && code !== 'rate_limited';
+}
+
 function describeError(error) {
   // LockoutNotice explains a lockout, and disappears when it ends.
-  if (!error || error.code === 'auth_locked') {
+  if (!error || isLockoutError(error)) {
     return null;
   }
   if (error.code === 'rate_limited') {
@@ -23,11 +28,6 @@ function describeError(error) {
     return `That was a lot of tries in a short time. Please try again in ${delay}.`;
   }
   return getErrorMessage(error, MESSAGES_BY_CODE);
-}
-
-/** The refusal that starts a lockout has Retry-After, as do the auth_locked responses after it. */
-function isLockoutError({ code, retryAfterSeconds }) {
-  return retryAfterSeconds > 0 && code !== 'rate_limited';
 }
 
 /** useApiMutation for the routes that the lockout guards. The screen shows errorMessage. */
