@@ -1,3 +1,4 @@
+import { createCoachedMember } from '../../../dev/testing/coaching.js';
 import { API_BACKENDS, setUpTestApi } from '../../../dev/testing/setUpTestApi.js';
 
 const ANSWERS = { sleep: 3, stress: 2, social: 1 };
@@ -8,8 +9,7 @@ describe.each(API_BACKENDS)('check-in routes on %s', (backend) => {
   let member;
 
   beforeEach(async () => {
-    coach = await api.createCoach();
-    member = await api.createMember({ coachId: coach.id, timeZone: 'America/New_York' });
+    ({ coach, member } = await createCoachedMember(api, { timeZone: 'America/New_York' }));
   });
 
   const saveCheckIn = (fields) => member.put('/check-ins', { ...ANSWERS, ...fields });

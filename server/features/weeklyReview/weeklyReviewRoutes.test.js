@@ -1,3 +1,7 @@
+import { addActivity } from '../../../dev/testing/activity.js';
+import { postAssessment } from '../../../dev/testing/assessments.js';
+import { createCoachedMember, joinProgramme } from '../../../dev/testing/coaching.js';
+import { addFoodEntry } from '../../../dev/testing/food.js';
 import { addReading, postReadings } from '../../../dev/testing/readings.js';
 import { API_BACKENDS, setUpTestApi } from '../../../dev/testing/setUpTestApi.js';
 
@@ -11,8 +15,7 @@ describe.each(API_BACKENDS)('GET /weekly-review on %s', (backend) => {
   let member;
 
   beforeEach(async () => {
-    coach = await api.createCoach();
-    member = await api.createMember({ coachId: coach.id, heightCm: 175 });
+    ({ coach, member } = await createCoachedMember(api, { heightCm: 175 }));
   });
 
   const getReview = async (query = '') => (await member.get(`/weekly-review${query}`)).body;
@@ -53,6 +56,68 @@ describe.each(API_BACKENDS)('GET /weekly-review on %s', (backend) => {
       current: { dailyValues: { sleep: [3] } },
       previous: { dailyValues: { sleep: [1] } },
     });
+  });
+
+  test("takes each day's highest minutes across sources, as Home does", async () => {
+    await addActivity(member, 'manual', { date: '2027-01-04', exerciseMinutes: 20 });
+    await addActivity(member, 'healthkit', { date: '2027-01-04', exerciseMinutes: 35 });
+    await addActivity(member, 'manual', { date: '2027-01-08', exerciseMinutes: 10 });
+
+    expect((await getReview()).current.dailyValues.exerciseMinutes).toEqual([35, 10]);
+    expect((await member.get('/home')).body.exerciseMinutesThisWeek).toBe(45);
+  });
+
+  test('a day with only steps has missing minutes, not zero', async () => {
+    await addActivity(member, 'healthkit', { steps: 4000 });
+
+    expect((await getReview()).current.dailyValues.exerciseMinutes).toEqual([]);
+  });
+
+  test('counts days with meals, not meals', async () => {
+    await addFoodEntry(member, { loggedAt: '2027-01-05T08:00:00Z' });
+    await addFoodEntry(member, { loggedAt: '2027-01-05T13:00:00Z' });
+    await addFoodEntry(member, { loggedAt: '2027-01-06T13:00:00Z' });
+
+    expect((await getReview()).current.mealDayCount).toBe(2);
+  });
+
+  test('counts a task in the week in which it was ticked', async () => {
+    await runAt(LAST_FRIDAY, () => joinProgramme(member, 'move-more', 2));
+
+    expect(await getReview()).toMatchObject({
+      current: { taskCount: 0 },
+      previous: { taskCount: 2 },
+    });
+  });
+
+  test('names a lapsed task bonus as what moved the lifestyle score', async () => {
+    await runAt('2026-12-30T09:00:00Z', async () => {
+      await postAssessment(member, 'lifestyle', 2);
+      await joinProgramme(member, 'move-more', 3);
+    });
+
+    expect((await getReview()).lifestyle).toEqual({
+      score: 50,
+      change: -3,
+      factors: [{ id: 'taskBonus', change: -3 }],
+    });
+  });
+
+  test('scores each week with the answers that it ended on', async () => {
+    await runAt(LAST_FRIDAY, () => postAssessment(member, 'lifestyle', 2));
+    await postAssessment(member, 'lifestyle', 3);
+
+    expect((await getReview()).lifestyle).toMatchObject({ score: 75, change: 25 });
+  });
+
+  test('suggests the active programme when the week is on target', async () => {
+    api.clock.setTime('2027-01-11T18:00:00Z');
+    await joinProgramme(member, 'move-more');
+    await addFoodEntry(member);
+    await addActivity(member, 'manual', { date: '2027-01-11', exerciseMinutes: 30 });
+    await member.put('/check-ins', { sleep: 3, stress: 3, social: 3 });
+
+    expect((await getReview()).focus).toEqual({ id: 'next_task', programmeId: 'move-more' });
   });
 
   test('names the reading that moved the health score', async () => {

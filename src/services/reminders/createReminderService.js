@@ -24,14 +24,14 @@ export function createReminderService({ encryptedStorage, notifications, session
   }
 
   /**
-   * Resolves to false, and changes nothing, when reminder is enabled and permission is denied.
+   * Changes nothing when reminder is enabled and permission is denied.
    * It rewrites the stored list, so calls must not overlap.
    */
   async function saveReminder(reminder) {
     const isAllowed = !reminder.isEnabled || (await notifications.requestPermission());
     // The session can end while the permission prompt is open.
     if (!isAllowed || sessionStore.getState().status !== 'signedIn') {
-      return false;
+      return;
     }
     await updateNotification(reminder);
     const reminders = await listReminders();
@@ -39,7 +39,6 @@ export function createReminderService({ encryptedStorage, notifications, session
       STORAGE_KEY,
       reminders.map((stored) => (stored.id === reminder.id ? reminder : stored)),
     );
-    return true;
   }
 
   return { listReminders, saveReminder };

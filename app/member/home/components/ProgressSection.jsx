@@ -24,6 +24,13 @@ export default function ProgressSection({ home }) {
           subtitle="What changed, and what to try next"
           onPress={() => navigation.navigate('WeeklyReview')}
         />
+        <ListRow
+          icon="notifications"
+          tone="warning"
+          title="Reminders"
+          subtitle="A nudge at times that suit you"
+          onPress={() => navigation.navigate('Reminders')}
+        />
       </RowGroup>
     </Section>
   );

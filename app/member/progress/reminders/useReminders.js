@@ -44,10 +44,11 @@ export function useReminders() {
   async function saveReminder(reminder) {
     setPendingReminder(reminder);
     try {
-      const wasSaved = await reminderService.saveReminder(reminder);
-      setHasPermission(await notifications.checkPermission());
+      await reminderService.saveReminder(reminder);
+      const isGranted = await notifications.checkPermission();
+      setHasPermission(isGranted);
       setStoredReminders(await reminderService.listReminders());
-      if (!wasSaved) {
+      if (reminder.isEnabled && !isGranted) {
         // Not awaited: the switch reverts while the dialog is open.
         offerAppSettings();
       }

@@ -46,19 +46,21 @@ export function describeTasks({ taskCount }) {
   return taskCount === 0 ? MISSING_TEXT : `${taskCount} done`;
 }
 
-/** "Good 3 days · Poor 1 day". */
+/** "Good on 3 days, poor on 1". */
 export function describeAnswerCounts({ dailyValues }, question) {
   const answers = dailyValues[question.id];
   if (answers.length === 0) {
     return MISSING_TEXT;
   }
-  return question.options
+  const [first, ...others] = question.options
     .map(({ value, label }) => ({
       label,
       dayCount: answers.filter((answer) => answer === value).length,
     }))
     .filter(({ dayCount }) => dayCount > 0)
-    .reverse()
-    .map(({ label, dayCount }) => `${label} ${formatCount(dayCount, 'day')}`)
-    .join(' · ');
+    .reverse();
+  return [
+    `${first.label} on ${formatCount(first.dayCount, 'day')}`,
+    ...others.map(({ label, dayCount }) => `${label.toLowerCase()} on ${dayCount}`),
+  ].join(', ');
 }

@@ -11,7 +11,7 @@ export default function CheckInCard() {
   return (
     <Card>
       <Text variant="subheading" role="heading">
-        How was today?
+        Today’s check-in
       </Text>
       <CheckInFields control={control} />
       <SubmitButton label="Save check-in" mutation={save} onPress={submitForm} />

@@ -8,8 +8,8 @@ import { useViewedMember } from '../../../../../src/context/ViewedMemberContext'
 function describeAnswers(checkIn) {
   return CHECK_IN_QUESTIONS.map(({ id, label, options }) => {
     const answer = options.find((option) => option.value === checkIn[id]);
-    return `${label}: ${answer.label.toLowerCase()}`;
-  }).join(' · ');
+    return `${label}: ${answer.label.toLowerCase()}.`;
+  }).join(' ');
 }
 
 export default function CheckInRow({ title, checkIn }) {
