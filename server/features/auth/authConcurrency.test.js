@@ -5,7 +5,7 @@ import {
   getWrongEmailCode,
   readEmailCode,
 } from '../../../dev/testing/auth.js';
-import { repeatConcurrently } from '../../../dev/testing/repeatCalls.js';
+import { repeatConcurrently, repeatInSequence } from '../../../dev/testing/repeatCalls.js';
 import { setUpTestApi } from '../../../dev/testing/setUpTestApi.js';
 
 const api = setUpTestApi();
@@ -76,10 +76,12 @@ test('concurrent guesses at one e-mail address stop at twenty', async () => {
   expect(countOutcomes(responses)).toEqual({ otp_invalid: 20, rate_limited: 10 });
 });
 
-test('concurrent sign-ins send one address five e-mails', async () => {
+test("of concurrent requests for an address's fifth e-mail, one succeeds", async () => {
   const { email } = await api.createMember();
+  const requestCode = () => createAuthClient(api).requestSignIn(email);
+  await repeatInSequence(4, requestCode);
 
-  await repeatConcurrently(12, () => createAuthClient(api).requestSignIn(email));
+  const responses = await repeatConcurrently(4, requestCode);
 
-  expect(api.mailer.sentMails).toHaveLength(5);
+  expect(countOutcomes(responses)).toEqual({ 204: 1, rate_limited: 3 });
 });
