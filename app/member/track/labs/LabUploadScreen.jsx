@@ -2,13 +2,14 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { formatFileSize } from './fileSizes';
-import { useReportPicker } from './useReportPicker';
-import { MAX_LAB_BYTES_PER_MEMBER, MAX_LAB_FILE_BYTES } from '../../../../domain/labs';
+import { FILE_REQUIREMENT, useReportPicker } from './useReportPicker';
+import { MAX_LAB_BYTES_PER_MEMBER } from '../../../../domain/labs';
 import Button from '../../../../src/components/Button';
 import Card from '../../../../src/components/Card';
-import EmptyState from '../../../../src/components/EmptyState';
 import FormDateField from '../../../../src/components/form/FormDateField';
+import ListRow from '../../../../src/components/ListRow';
 import ProgressBar from '../../../../src/components/ProgressBar';
+import RowGroup from '../../../../src/components/RowGroup';
 import Screen from '../../../../src/components/Screen';
 import SubmitButton from '../../../../src/components/SubmitButton';
 import { useServices } from '../../../../src/context/ServicesContext';
@@ -17,7 +18,6 @@ import { useTodayDate } from '../../../../src/hooks/useDeviceState';
 import { useDiscardConfirmation } from '../../../../src/hooks/useDiscardConfirmation';
 import { useRecordId } from '../../../../src/hooks/useRecordId';
 
-const FILE_REQUIREMENT = `Choose a PDF of ${formatFileSize(MAX_LAB_FILE_BYTES)} or less.`;
 const MESSAGES_BY_CODE = {
   payload_too_large: `This file is too large. ${FILE_REQUIREMENT}`,
   unsupported_media_type: 'This file is not a PDF. Choose the PDF that your lab or clinic sent.',
@@ -62,21 +62,20 @@ export default function LabUploadScreen() {
         </>
       }
     >
-      <Card hasPadding={false}>
-        <EmptyState
+      <RowGroup>
+        <ListRow
           icon={file ? 'document-text' : 'document-attach'}
           tone="accent"
-          title={file ? file.fileName : 'Your lab report'}
-          message={file ? formatFileSize(file.byteCount) : FILE_REQUIREMENT}
-        >
-          <Button
-            label={file ? 'Choose another PDF' : 'Choose a PDF'}
-            variant={file ? 'secondary' : 'primary'}
-            isDisabled={upload.isPending}
-            onPress={pickReport}
-          />
-        </EmptyState>
-      </Card>
+          title={file ? file.fileName : 'No file chosen yet'}
+          subtitle={file ? formatFileSize(file.byteCount) : FILE_REQUIREMENT}
+        />
+      </RowGroup>
+      <Button
+        label={file ? 'Choose another PDF' : 'Choose a PDF'}
+        variant={file ? 'secondary' : 'primary'}
+        isDisabled={upload.isPending}
+        onPress={pickReport}
+      />
       <Card>
         <FormDateField control={control} name="takenAt" label="Test date" />
       </Card>

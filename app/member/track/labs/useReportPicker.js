@@ -4,6 +4,7 @@ import { formatFileSize } from './fileSizes';
 import { LAB_FILE_MIME_TYPE, MAX_LAB_FILE_BYTES } from '../../../../domain/labs';
 import { useServices } from '../../../../src/context/ServicesContext';
 
+export const FILE_REQUIREMENT = `Choose a PDF of ${formatFileSize(MAX_LAB_FILE_BYTES)} or less.`;
 const UNREADABLE_FILE_MESSAGE = 'We could not read that file. Please choose it again.';
 
 function buildSelection(file) {
@@ -11,7 +12,7 @@ function buildSelection(file) {
     return { file };
   }
   return {
-    errorMessage: `This file is too large (${formatFileSize(file.byteCount)}). Choose a PDF of ${formatFileSize(MAX_LAB_FILE_BYTES)} or less.`,
+    errorMessage: `This file is too large (${formatFileSize(file.byteCount)}). ${FILE_REQUIREMENT}`,
   };
 }
 
