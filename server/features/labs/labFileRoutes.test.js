@@ -154,7 +154,7 @@ describe.each(API_BACKENDS)('lab files on %s', (backend) => {
   });
 });
 
-describe('concurrent and interrupted uploads on PostgreSQL', () => {
+describe('lab file races and constraints on PostgreSQL', () => {
   const api = setUpTestApi();
   let member;
   let serverUrl;
@@ -207,5 +207,14 @@ describe('concurrent and interrupted uploads on PostgreSQL', () => {
       { status: 413, body: { code: 'lab_storage_full' } },
     ]);
     expect(await api.repositories.labs.sumFileBytes(member.id)).toBe(104_857_600);
+  });
+
+  test("deleting a member's row deletes their files", async () => {
+    await uploadLabFile(member);
+    await addLabResult(member, 'HbA1c', 6.1, '%');
+
+    await api.database.queryRows('DELETE FROM members WHERE id = $1', [member.id]);
+
+    expect(await api.repositories.labs.sumFileBytes(member.id)).toBe(0);
   });
 });
