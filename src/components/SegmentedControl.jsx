@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import Text from './Text';
 import Touchable from './Touchable';
-import { RADIUS, SPACE } from '../constants/layout';
+import { RADIUS } from '../constants/layout';
 import { useColors } from '../hooks/useColors';
 
 /** Chooses one of options, each { value, label }. Segments wrap when text is enlarged. */
@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACE.xs,
+    paddingHorizontal: 2,
     borderRadius: RADIUS.small,
   },
 });

@@ -31,7 +31,7 @@ export default function Text({ variant = 'body', tone, isBold, isCentered, style
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, maxWidth: '100%' },
   title: { fontSize: FONT_SIZE.title, lineHeight: 34, fontWeight: '800' },
   heading: { fontSize: FONT_SIZE.heading, lineHeight: 28, fontWeight: '700' },
   subheading: { fontSize: FONT_SIZE.subheading, lineHeight: 24, fontWeight: '700' },

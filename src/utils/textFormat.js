@@ -1,4 +1,4 @@
-const NUMBER_FORMAT = new Intl.NumberFormat('en-GB', { maximumFractionDigits: 2 });
+const NUMBER_FORMAT = new Intl.NumberFormat('en-GB', { maximumFractionDigits: 4 });
 
 /** "12,500". */
 export function formatNumber(value) {

@@ -8,8 +8,13 @@ import { formatNumber } from '../../utils/textFormat';
 import Badge from '../Badge';
 import Text from '../Text';
 
+function calculateRoundedMean(points) {
+  const mean = calculateMean(points.map((point) => point.value));
+  return roundTo(mean, mean < 10 ? 1 : 0);
+}
+
 function ChangeBadge({ points, dayCount, unitSymbol, goodDirection }) {
-  const change = roundTo(points.at(-1).value - points[0].value, 2);
+  const change = roundTo(points.at(-1).value - points[0].value, 4);
   if (change === 0) {
     return <Badge tone="secondaryText" label={`No change in ${dayCount} days`} />;
   }
@@ -34,7 +39,7 @@ export default function ChartHeadline({
   goodDirection,
 }) {
   const todayDate = useTodayDate();
-  const meanValue = Math.round(calculateMean(points.map((point) => point.value)));
+  const meanValue = calculateRoundedMean(points);
 
   return (
     <View style={styles.headline}>
