@@ -1,28 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import Card from '../../../src/components/Card';
-import CheckMark from '../../../src/components/CheckMark';
+import RadioGroup from '../../../src/components/RadioGroup';
 import Text from '../../../src/components/Text';
-import Touchable from '../../../src/components/Touchable';
-import { RADIUS, SPACE } from '../../../src/constants/layout';
+import { SPACE } from '../../../src/constants/layout';
 import { useColors } from '../../../src/hooks/useColors';
-
-function OptionRow({ label, isSelected, onPress }) {
-  const colors = useColors();
-
-  return (
-    <Touchable
-      role="radio"
-      aria-label={label}
-      aria-checked={isSelected}
-      onPress={onPress}
-      style={[styles.option, isSelected && { backgroundColor: colors.selected }]}
-    >
-      <CheckMark isChecked={isSelected} />
-      <Text>{label}</Text>
-    </Touchable>
-  );
-}
 
 export default function QuestionCard({ question, caption, value, hasError, onChange, onLayout }) {
   const colors = useColors();
@@ -36,16 +18,13 @@ export default function QuestionCard({ question, caption, value, hasError, onCha
       <Text variant="subheading" role="heading">
         {question.text}
       </Text>
-      <View role="radiogroup" aria-label={question.text} style={styles.options}>
-        {question.options.map((option) => (
-          <OptionRow
-            key={option.value}
-            label={option.label}
-            isSelected={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
-      </View>
+      <RadioGroup
+        label={question.text}
+        options={question.options}
+        value={value}
+        onChange={onChange}
+        style={styles.options}
+      />
     </Card>
   );
 }
@@ -53,11 +32,4 @@ export default function QuestionCard({ question, caption, value, hasError, onCha
 const styles = StyleSheet.create({
   card: { gap: SPACE.sm, paddingBottom: SPACE.sm },
   options: { marginHorizontal: -SPACE.sm },
-  option: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    padding: SPACE.sm,
-    borderRadius: RADIUS.field,
-  },
 });

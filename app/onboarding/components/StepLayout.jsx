@@ -79,5 +79,10 @@ export default function StepLayout({ step, mutation, onNext, footerNote, ...scre
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingTop: SPACE.lg },
+  header: {
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingTop: SPACE.lg,
+    paddingBottom: SPACE.xs,
+  },
 });

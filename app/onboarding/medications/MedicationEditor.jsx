@@ -11,7 +11,6 @@ function MedicationRow({ medication }) {
 
   return (
     <ListRow
-      icon="medkit"
       title={medication.name}
       trailing={
         <DeleteButton

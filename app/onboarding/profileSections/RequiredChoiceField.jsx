@@ -1,9 +1,12 @@
 import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
+import Card from '../../../src/components/Card';
 import Field from '../../../src/components/form/Field';
-import SegmentedControl from '../../../src/components/SegmentedControl';
+import RadioGroup from '../../../src/components/RadioGroup';
+import { SPACE } from '../../../src/constants/layout';
 
-/** A SegmentedControl bound to a field that is null until the member chooses. */
+/** Chooses one of options, each { value, label }, for a field that is null until then. */
 export default function RequiredChoiceField({ control, name, label, options, requiredMessage }) {
   const { field, fieldState } = useController({
     control,
@@ -14,12 +17,19 @@ export default function RequiredChoiceField({ control, name, label, options, req
 
   return (
     <Field errorMessage={fieldState.error?.message}>
-      <SegmentedControl
-        label={label}
-        options={options}
-        value={field.value}
-        onChange={field.onChange}
-      />
+      <Card style={styles.card}>
+        <RadioGroup
+          isHorizontal
+          label={label}
+          options={options}
+          value={field.value}
+          onChange={field.onChange}
+        />
+      </Card>
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { padding: SPACE.xs },
+});

@@ -44,7 +44,7 @@ export function validateHeight({ heightCm }, { units }) {
   const unit = getUnit('height', units);
   if (heightCm === null) {
     return unit === INCH_UNIT
-      ? `Enter whole feet, and inches below ${INCHES_PER_FOOT}.`
+      ? `Enter your height as whole feet, and inches below ${INCHES_PER_FOOT}.`
       : 'Enter your height as a number.';
   }
   const { min, max } = toDisplayLimits(HEIGHT_LIMITS_CM, unit);
