@@ -134,6 +134,24 @@ describe('going back', () => {
 });
 
 describe('basics', () => {
+  test('Sign out returns to Welcome', async () => {
+    await launchAtStep(1);
+    await pressButton('Sign out');
+    await pressButton('Yes, sign out');
+
+    expect(await screen.findByLabelText('Activation code')).toBeOnTheScreen();
+  });
+
+  test('a failed save shows the error and keeps the values', async () => {
+    const { phone } = await launchAtStep(1);
+    await enterBasics();
+    phone.transport.stubNextResponse('PATCH /me', 503);
+    await pressButton('Next');
+
+    expect(await screen.findByText(/^No internet connection/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Height')).toHaveDisplayValue('165');
+  });
+
   test('an empty form shows an error for each required field', async () => {
     await launchAtStep(1);
     await pressButton('Next');
