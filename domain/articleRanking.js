@@ -65,3 +65,10 @@ export function rankArticles(articles, member, healthFactors) {
     .sort((first, second) => second.relevance - first.relevance)
     .map(({ article, reason }) => ({ ...article, reason }));
 }
+
+/** Returns the suggestion after articleId, or the first if articleId is not one. Null after the last. */
+export function findNextSuggestion(rankedArticles, articleId) {
+  const suggestions = rankedArticles.filter((article) => article.reason !== null);
+  const currentIndex = suggestions.findIndex((article) => article.id === articleId);
+  return suggestions[currentIndex + 1] ?? null;
+}

@@ -1,4 +1,4 @@
-import { rankArticles } from './articleRanking.js';
+import { findNextSuggestion, rankArticles } from './articleRanking.js';
 import { calculateHealthScore } from './healthScore.js';
 import { buildArticle } from '../dev/testing/articles.js';
 
@@ -82,4 +82,18 @@ test.each([
   ];
 
   expect(listIds(rankForMember(articles, profile, valuesByType))).toEqual(expectedIds);
+});
+
+test.each([
+  ['first', 'second'],
+  ['second', undefined],
+  ['unrelated', 'first'],
+])('the suggestion after %s is %s', (articleId, expectedId) => {
+  const rankedArticles = rankForMember([
+    { id: 'first', pillar: 'exercise' },
+    { id: 'second', pillar: 'exercise' },
+    { id: 'unrelated' },
+  ]);
+
+  expect(findNextSuggestion(rankedArticles, articleId)?.id).toBe(expectedId);
 });

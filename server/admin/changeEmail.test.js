@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { callAdmin } from '../../dev/testing/adminConsole.js';
 import { createAuthClient, generateEmailAddress } from '../../dev/testing/auth.js';
 import { setUpTestApi } from '../../dev/testing/setUpTestApi.js';
@@ -15,6 +17,14 @@ beforeEach(async () => {
 
 function changeEmail(email = newEmail) {
   return callAdmin(api, 'change_email', { old_email: member.email, new_email: email });
+}
+
+async function waitUntilStatementBlocks() {
+  const blockedStatementQuery = `SELECT pid FROM pg_stat_activity
+    WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+  while (!(await api.database.queryRow(blockedStatementQuery))) {
+    await setTimeout(10);
+  }
 }
 
 test('the new address, given with capitals and spaces, signs in to the same account', async () => {
@@ -35,6 +45,18 @@ test('voids a code that was sent to the old address', async () => {
   await changeEmail();
 
   expect((await authClient.verifyEmailCode(member.email)).body.code).toBe('otp_invalid');
+});
+
+test('refuses a sign-in with the old address that overlaps the change', async () => {
+  let pendingResponse;
+  await api.database.runInTransaction(async (database) => {
+    await callAdmin({ database }, 'change_email', { old_email: member.email, new_email: newEmail });
+    await authClient.requestSignIn(member.email);
+    pendingResponse = authClient.verifyEmailCode(member.email);
+    await waitUntilStatementBlocks();
+  });
+
+  expect((await pendingResponse).body.code).toBe('otp_invalid');
 });
 
 test('keeps no row with the old address', async () => {

@@ -1,6 +1,7 @@
 import { formatReadingTime, getArticleTopic } from './articleDisplay';
 import ArticleBody from './components/ArticleBody';
 import ArticleCover from './components/ArticleCover';
+import NextArticle from './components/NextArticle';
 import Card from '../../../src/components/Card';
 import EmptyState from '../../../src/components/EmptyState';
 import Notice from '../../../src/components/Notice';
@@ -21,6 +22,7 @@ function ArticleContent({ article }) {
       </Text>
       <ArticleBody markdown={article.bodyMarkdown} />
       <Notice message="This is general information. For advice about your own health, ask your doctor or nurse." />
+      <NextArticle currentArticleId={article.id} />
     </>
   );
 }
@@ -32,6 +34,8 @@ export default function ArticleScreen({ route }) {
 
   return (
     <Screen
+      // The next article replaces this one in the same route, and must start at the top.
+      key={articleId}
       title={query.data ? getArticleTopic(query.data).label : 'Article'}
       subtitle={query.data && formatReadingTime(query.data)}
       query={query}

@@ -67,6 +67,15 @@ describe('the reader', () => {
     expect(await screen.findByText('One thing to try')).toBeOnTheScreen();
   });
 
+  test('leads on to the next suggested article', async () => {
+    await openArticle('Why a walk after meals helps');
+    await pressButton('A simple way to build a balanced plate');
+
+    expect(
+      await screen.findByRole('heading', { name: 'A simple way to build a balanced plate' }),
+    ).toBeOnTheScreen();
+  });
+
   test('shows raw HTML as text', async () => {
     await openArticle('Untrusted');
 

@@ -1,10 +1,15 @@
 import { useServices } from '../../../src/context/ServicesContext';
 import { useApiQuery } from '../../../src/hooks/useApiQuery';
 
-/** filters holds any of pillar, condition, scoreFactor and q. A null filter is not sent. */
-export function useArticlesQuery(filters) {
+export function useArticlesQuery({
+  pillar = null,
+  condition = null,
+  scoreFactor = null,
+  q = '',
+} = {}) {
   const { api } = useServices();
+  const filters = { pillar, condition, scoreFactor, q };
   return useApiQuery(['articles', filters], () => api.articles.listArticles(filters), {
-    isTransient: Boolean(filters.q),
+    isTransient: q !== '',
   });
 }

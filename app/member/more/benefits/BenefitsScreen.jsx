@@ -16,7 +16,7 @@ export default function BenefitsScreen({ navigation }) {
         emptyState={
           <EmptyState
             icon="gift"
-            tone="accent"
+            tone="warning"
             title="No offers right now"
             message="New ones will appear here, so look again soon."
           />
@@ -24,7 +24,7 @@ export default function BenefitsScreen({ navigation }) {
         renderItem={(offer) => (
           <ListRow
             icon="gift"
-            tone="accent"
+            tone="warning"
             title={offer.title}
             subtitle={offer.partner}
             onPress={() => navigation.navigate('OfferDetail', { offerId: offer.id })}

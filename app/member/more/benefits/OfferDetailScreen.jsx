@@ -20,7 +20,7 @@ export default function OfferDetailScreen({ route }) {
           {() => (
             <EmptyState
               icon="gift"
-              tone="accent"
+              tone="warning"
               title="This offer has ended"
               message="Go back to see what else is on offer."
             />
@@ -32,7 +32,7 @@ export default function OfferDetailScreen({ route }) {
   return (
     <Screen title="Offer" query={query} footer={<OfferCode offerId={offer.id} />}>
       <Card>
-        <IconTile icon="gift" tone="accent" size={60} />
+        <IconTile icon="gift" tone="warning" size={60} />
         <Text variant="overline">{offer.partner}</Text>
         <Text variant="heading" role="heading">
           {offer.title}
