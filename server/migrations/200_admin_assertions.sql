@@ -6,7 +6,8 @@ CREATE FUNCTION admin_internal.assert_valid(
 ) RETURNS void LANGUAGE plpgsql AS $$
 BEGIN
   IF is_valid IS NOT TRUE THEN
-    RAISE EXCEPTION '% must be %, received %', field_name, requirement, quote_nullable(left(value, 120))
+    RAISE EXCEPTION '% must be %, received %',
+      field_name, requirement, quote_nullable(left(value, 120))
       USING ERRCODE = 'check_violation';
   END IF;
 END
@@ -69,7 +70,9 @@ BEGIN
   PERFORM admin_internal.assert_one_of('each key in ' || field_name, key, allowed_keys)
   FROM jsonb_array_elements(records) AS element, jsonb_object_keys(element) AS key;
 
-  PERFORM admin_internal.assert_valid(count(id) = 1, 'each id in ' || field_name, 'set and unique', id)
+  PERFORM admin_internal.assert_valid(
+    count(id) = 1, 'each id in ' || field_name, 'set and unique', id
+  )
   FROM jsonb_to_recordset(records) AS element (id text) GROUP BY id;
 END
 $$;

@@ -23,7 +23,9 @@ BEGIN
     admin_internal.is_email_address(normalized_email), field_name, 'an e-mail address', email
   );
   PERFORM FROM members WHERE members.email = normalized_email;
-  PERFORM admin_internal.assert_valid(NOT FOUND, field_name, 'an address without an account', email);
+  PERFORM admin_internal.assert_valid(
+    NOT FOUND, field_name, 'an address without an account', email
+  );
 END
 $$;
 

@@ -14,11 +14,14 @@ CREATE FUNCTION admin.reassign_members(
   old_coach_email text, new_coach_email text, OUT reassigned_member_count integer
 ) LANGUAGE plpgsql AS $$
 DECLARE
-  old_coach CONSTANT members := admin_internal.get_account('old_coach_email', old_coach_email, 'coach');
-  new_coach CONSTANT members := admin_internal.get_account('new_coach_email', new_coach_email, 'coach');
+  old_coach CONSTANT members :=
+    admin_internal.get_account('old_coach_email', old_coach_email, 'coach');
+  new_coach CONSTANT members :=
+    admin_internal.get_account('new_coach_email', new_coach_email, 'coach');
 BEGIN
   PERFORM admin_internal.assert_valid(
-    new_coach.id <> old_coach.id, 'new_coach_email', 'different from old_coach_email', new_coach_email
+    new_coach.id <> old_coach.id,
+    'new_coach_email', 'different from old_coach_email', new_coach_email
   );
   -- Codes come first: this waits for an activation in progress, whose member then moves too.
   UPDATE activation_codes SET coach_id = new_coach.id

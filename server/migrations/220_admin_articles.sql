@@ -1,4 +1,4 @@
--- Content is validated by triggers, because the error of a CHECK constraint does not name the value.
+-- Triggers validate content, because the message of a CHECK constraint does not name the value.
 CREATE FUNCTION admin_internal.validate_article() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   PERFORM admin_internal.assert_content_id('id', NEW.id);
@@ -48,4 +48,4 @@ CREATE FUNCTION admin.publish_article(
 $$;
 
 COMMENT ON FUNCTION admin.publish_article IS
-  'Creates, replaces or restores an article. Without published_at, a stored article keeps its date.';
+  'Creates, replaces or restores an article. Without published_at, it keeps its date.';

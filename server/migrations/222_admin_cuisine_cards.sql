@@ -64,7 +64,9 @@ BEGIN
     sodium_milligrams = excluded.sodium_milligrams,
     archived_at = NULL
   WHERE dishes.cuisine_card_id = card_id;
-  PERFORM admin_internal.assert_valid(FOUND, 'dish id', 'unused by other cuisine cards', dish ->> 'id');
+  PERFORM admin_internal.assert_valid(
+    FOUND, 'dish id', 'unused by other cuisine cards', dish ->> 'id'
+  );
 END
 $$;
 
@@ -85,4 +87,4 @@ END
 $$;
 
 COMMENT ON FUNCTION admin.publish_cuisine_card IS
-  'Creates, replaces or restores a cuisine card and the given dishes. Its other dishes are unchanged.';
+  'Creates, replaces or restores a cuisine card and the given dishes. Its other dishes stay.';

@@ -16,7 +16,9 @@ BEGIN
     article_id = excluded.article_id,
     sort_order = excluded.sort_order
   WHERE programme_tasks.programme_id = parent_programme_id;
-  PERFORM admin_internal.assert_valid(FOUND, 'task id', 'unused by other programmes', task ->> 'id');
+  PERFORM admin_internal.assert_valid(
+    FOUND, 'task id', 'unused by other programmes', task ->> 'id'
+  );
 END
 $$;
 
@@ -35,7 +37,9 @@ BEGIN
     'tasks', tasks, ARRAY['id', 'week', 'text', 'action', 'biometricType', 'articleId']
   );
 
-  INSERT INTO programmes (id, title, summary, pillar, conditions, focus_condition, weeks, week_titles)
+  INSERT INTO programmes (
+    id, title, summary, pillar, conditions, focus_condition, weeks, week_titles
+  )
   VALUES (
     id, btrim(title), btrim(summary), pillar::pillar, conditions, focus_condition,
     cardinality(week_titles), week_titles

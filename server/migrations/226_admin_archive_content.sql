@@ -4,10 +4,13 @@ RETURNS void LANGUAGE plpgsql AS $$
 DECLARE
   updated_count integer;
 BEGIN
-  EXECUTE format('UPDATE %s SET archived_at = coalesce(archived_at, now()) WHERE id = $1', table_name)
-    USING id;
+  EXECUTE format(
+    'UPDATE %s SET archived_at = coalesce(archived_at, now()) WHERE id = $1', table_name
+  ) USING id;
   GET DIAGNOSTICS updated_count = ROW_COUNT;
-  PERFORM admin_internal.assert_valid(updated_count = 1, 'id', format('an id in %s', table_name), id);
+  PERFORM admin_internal.assert_valid(
+    updated_count = 1, 'id', format('an id in %s', table_name), id
+  );
 END
 $$;
 

@@ -73,8 +73,10 @@ WITH results AS MATERIALIZED (
   LEFT JOIN activation_codes ON activation_codes.id = members.activation_code_id
   LEFT JOIN admin_internal.find_reading_pair(members.id, 'weight_kg', joined_date) AS weight ON true
   LEFT JOIN admin_internal.find_reading_pair(members.id, 'hba1c_pct', joined_date) AS hba1c ON true
-  LEFT JOIN admin_internal.find_reading_pair(members.id, 'systolic', joined_date) AS systolic ON true
-  LEFT JOIN admin_internal.find_reading_pair(members.id, 'diastolic', joined_date) AS diastolic ON true
+  LEFT JOIN admin_internal.find_reading_pair(members.id, 'systolic', joined_date)
+    AS systolic ON true
+  LEFT JOIN admin_internal.find_reading_pair(members.id, 'diastolic', joined_date)
+    AS diastolic ON true
   WHERE members.role = 'member'
 )
 SELECT
