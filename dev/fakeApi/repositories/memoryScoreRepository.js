@@ -22,23 +22,30 @@ export function createMemoryScoreRepository(database) {
     }));
   }
 
+  async function findScoreInputs(memberId, { localDate, tickedAfter }) {
+    const lifestyleResponses = assessments.listRows({ memberId, kind: 'lifestyle' });
+    const recentTicks = ticks.listRows({ memberId }).filter((tick) => tick.tickedAt > tickedAfter);
+    const earlierScores = scores.listRows({ memberId }).filter((row) => row.localDate < localDate);
+    return {
+      member: members.findRow({ id: memberId }),
+      latestReadings: listLatestReadings(memberId),
+      readingCount: biometrics.listRows({ memberId }).length,
+      lifestyleAnswers: sortNewestFirst(lifestyleResponses, 'completedAt')[0]?.answers ?? null,
+      recentTickCount: recentTicks.length,
+      previousScores: sortNewestFirst(earlierScores, 'localDate')[0] ?? null,
+    };
+  }
+
   return {
-    async findScoreInputs(memberId, { localDate, tickedAfter }) {
-      const lifestyleResponses = assessments.listRows({ memberId, kind: 'lifestyle' });
-      const recentTicks = ticks
-        .listRows({ memberId })
-        .filter((tick) => tick.tickedAt > tickedAfter);
-      const earlierScores = scores
-        .listRows({ memberId })
-        .filter((row) => row.localDate < localDate);
-      return {
-        member: members.findRow({ id: memberId }),
-        latestReadings: listLatestReadings(memberId),
-        readingCount: biometrics.listRows({ memberId }).length,
-        lifestyleAnswers: sortNewestFirst(lifestyleResponses, 'completedAt')[0]?.answers ?? null,
-        recentTickCount: recentTicks.length,
-        previousScores: sortNewestFirst(earlierScores, 'localDate')[0] ?? null,
-      };
+    findScoreInputs,
+
+    listScoreInputs(memberIds, options) {
+      return Promise.all(
+        memberIds.map(async (memberId) => ({
+          memberId,
+          ...(await findScoreInputs(memberId, options)),
+        })),
+      );
     },
 
     async saveDailyScores(memberId, { localDate, ...values }) {

@@ -1,1 +1,29 @@
-export function registerAlertRoutes() {}
+import { resolveAlert, toAlert } from './alertService.js';
+import { MAX_ALERT_READING_COUNT } from '../../../domain/alerts.js';
+import { idParamsSchema, memberQuerySchema } from '../../http/schemas.js';
+
+export function registerAlertRoutes(server, { repositories }) {
+  server.get('/alerts', {
+    config: { accessPolicy: 'assignedCoach', dataKind: 'alerts' },
+    schema: {
+      summary: "List a member's open alerts",
+      description: `Returns one page with at most one Alert of each kind. \`readings\` holds its latest ${MAX_ALERT_READING_COUNT}.`,
+      querystring: memberQuerySchema,
+    },
+    async handler({ member }) {
+      const rows = await repositories.alerts.listOpenAlerts(member.id);
+      return { items: rows.map(toAlert), nextCursor: null };
+    },
+  });
+
+  server.post('/alerts/:id/resolve', {
+    config: { accessPolicy: 'assignedCoach' },
+    schema: {
+      summary: 'Resolve an alert',
+      description: 'Returns the Alert. Resolving it again keeps the first `resolvedAt`.',
+      params: idParamsSchema,
+      querystring: memberQuerySchema,
+    },
+    handler: (request) => resolveAlert(repositories, request, request.params.id),
+  });
+}

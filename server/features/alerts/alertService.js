@@ -1,4 +1,8 @@
+import { buildAlertReadings } from '../../../domain/alerts.js';
+import { toIsoInstant } from '../../../domain/dates.js';
 import { findUrgentAdvice, isRecentEnoughForAlert } from '../../../domain/urgentReadings.js';
+import { NotFoundError } from '../../errors.js';
+import { runInMemberTransaction } from '../members/memberTransaction.js';
 
 function getExpectedAlertKind(reading) {
   return findUrgentAdvice(reading)?.alertKind ?? null;
@@ -50,4 +54,24 @@ export async function updateAlerts(transaction, { member, now }, storedReadings)
     }
   }
   return hasNewAlert ? buildCoachNotices(transaction, member) : [];
+}
+
+/** Converts a repository row to an Alert. Instants inside a JSON column arrive with an offset. */
+export function toAlert({ id, memberId, kind, createdAt, resolvedAt, urgentReadings }) {
+  const readings = buildAlertReadings(urgentReadings).map((reading) => ({
+    ...reading,
+    measuredAt: toIsoInstant(reading.measuredAt),
+  }));
+  return { id, memberId, kind, createdAt: toIsoInstant(createdAt), resolvedAt, readings };
+}
+
+export async function resolveAlert(repositories, { member, now }, id) {
+  // The lock keeps a concurrent save from adding its reading to an alert that is being resolved.
+  const row = await runInMemberTransaction(repositories, member.id, (transaction) =>
+    transaction.alerts.resolveAlert(member.id, id, now.toISOString()),
+  );
+  if (!row) {
+    throw new NotFoundError(`Alert id ${id} does not exist`);
+  }
+  return toAlert(row);
 }

@@ -2,28 +2,31 @@ import { toIsoInstant } from '../../../domain/dates.js';
 import { MIN_READING_COUNT, SCORED_BIOMETRIC_TYPES } from '../../../domain/healthScore.js';
 
 // The constants are inlined: with them as parameters, PostgreSQL plans every execution again.
+const SCORE_INPUT_COLUMNS = `
+  json_build_object('heightCm', height_cm, 'sex', sex, 'smoker', smoker) AS member,
+  (SELECT coalesce(json_agg(latest_reading), '[]')
+   FROM unnest('{${SCORED_BIOMETRIC_TYPES.join(',')}}'::text[]) AS scored_type,
+     LATERAL (
+       SELECT type, value, source, measured_at AS "measuredAt", local_date AS "localDate"
+       FROM biometrics WHERE member_id = members.id AND type = scored_type
+       ORDER BY measured_at DESC, sequence_number DESC LIMIT 1
+     ) AS latest_reading
+  ) AS "latestReadings",
+  (SELECT count(*)
+   FROM (
+     SELECT 1 FROM biometrics WHERE member_id = members.id ORDER BY type LIMIT ${MIN_READING_COUNT}
+   ) AS counted_readings
+  ) AS "readingCount",
+  (SELECT answers FROM assessment_responses WHERE member_id = members.id AND kind = 'lifestyle'
+   ORDER BY completed_at DESC, sequence_number DESC LIMIT 1
+  ) AS "lifestyleAnswers",
+  (SELECT count(*) FROM task_ticks WHERE member_id = members.id AND ticked_at > $2
+  ) AS "recentTickCount"`;
+
 const SCORE_INPUTS_QUERY = `
-  SELECT
-    json_build_object('heightCm', height_cm, 'sex', sex, 'smoker', smoker) AS member,
-    (SELECT coalesce(json_agg(latest_reading), '[]')
-     FROM unnest('{${SCORED_BIOMETRIC_TYPES.join(',')}}'::text[]) AS scored_type,
-       LATERAL (
-         SELECT type, value, source, measured_at AS "measuredAt", local_date AS "localDate"
-         FROM biometrics WHERE member_id = $1 AND type = scored_type
-         ORDER BY measured_at DESC, sequence_number DESC LIMIT 1
-       ) AS latest_reading
-    ) AS "latestReadings",
-    (SELECT count(*)
-     FROM (
-       SELECT 1 FROM biometrics WHERE member_id = $1 ORDER BY type LIMIT ${MIN_READING_COUNT}
-     ) AS counted_readings
-    ) AS "readingCount",
-    (SELECT answers FROM assessment_responses WHERE member_id = $1 AND kind = 'lifestyle'
-     ORDER BY completed_at DESC, sequence_number DESC LIMIT 1
-    ) AS "lifestyleAnswers",
-    (SELECT count(*) FROM task_ticks WHERE member_id = $1 AND ticked_at > $3) AS "recentTickCount",
+  SELECT ${SCORE_INPUT_COLUMNS},
     (SELECT json_build_object('health', health, 'lifestyle', lifestyle)
-     FROM scores WHERE member_id = $1 AND local_date < $2
+     FROM scores WHERE member_id = $1 AND local_date < $3
      ORDER BY local_date DESC LIMIT 1
     ) AS "previousScores"
   FROM members WHERE id = $1`;
@@ -34,14 +37,22 @@ export function createScoreRepository(database) {
     async findScoreInputs(memberId, { localDate, tickedAfter }) {
       const inputs = await database.queryRow(SCORE_INPUTS_QUERY, [
         memberId,
-        localDate,
         tickedAfter,
+        localDate,
       ]);
       for (const reading of inputs?.latestReadings ?? []) {
         // Type parsers do not apply inside a JSON column.
         reading.measuredAt = toIsoInstant(reading.measuredAt);
       }
       return inputs;
+    },
+
+    /** Returns each member's memberId and the inputs of both scores, without previousScores. */
+    listScoreInputs(memberIds, { tickedAfter }) {
+      return database.queryRows(
+        `SELECT id AS "memberId", ${SCORE_INPUT_COLUMNS} FROM members WHERE id = ANY ($1)`,
+        [memberIds, tickedAfter],
+      );
     },
 
     async saveDailyScores(memberId, { localDate, health, lifestyle, computedAt }) {

@@ -1,3 +1,6 @@
-export function createAlertApi() {
-  return {};
+export function createAlertApi(client) {
+  return {
+    listOpenAlerts: (query) => client.get('/alerts', query),
+    resolveAlert: (id, query) => client.post(`/alerts/${id}/resolve`, {}, query),
+  };
 }

@@ -1,3 +1,7 @@
-export function createSavedReplyApi() {
-  return {};
+export function createSavedReplyApi(client) {
+  return {
+    listReplies: (query) => client.get('/saved-replies', query),
+    saveReply: (reply) => client.post('/saved-replies', reply),
+    deleteReply: (id) => client.delete(`/saved-replies/${id}`),
+  };
 }
