@@ -35,9 +35,13 @@ export function mergeActivityRecords(records) {
   });
 }
 
-/** day is a result of mergeActivityRecords, or undefined. */
+/** day is a result of mergeActivityRecords, or null for a date without records. */
 export function findManualRecord(day) {
   return day?.records.find((record) => record.source === 'manual') ?? null;
+}
+
+export function listSyncedRecords(day) {
+  return day?.records.filter((record) => record.source !== 'manual') ?? [];
 }
 
 /** Sums each of ACTIVITY_FIELDS over entries, and omits a field for which no entry has a value. */

@@ -2,6 +2,7 @@ import { createHealthSyncStore } from './createHealthSyncStore';
 import { ACTIVITY_DENIED, BIOMETRICS_DENIED, HealthSourceError } from './HealthSourceError';
 import { assertNotAborted, uploadBiometrics, uploadDays } from './uploadHealthData';
 import { HOUR_MS } from '../../../domain/dates';
+import { findUrgentAdvice } from '../../../domain/urgentReadings';
 
 export const SYNC_INTERVAL_HOURS = 6;
 /** The problemCode of a sync that succeeded and found no steps or exercise minutes. */
@@ -84,11 +85,15 @@ export function createHealthSync(services) {
     const lastSyncedAt = clock.now().toISOString();
     await updateTimeZone();
     const dayCount = await uploadDays(services, signal);
-    if (getConnection().includesBiometrics) {
-      await uploadBiometrics(services, signal);
-    }
+    const samples = getConnection().includesBiometrics
+      ? await uploadBiometrics(services, signal)
+      : [];
     assertNotAborted(signal);
-    await updateConnection({ lastSyncedAt, problemCode: dayCount > 0 ? null : NO_ACTIVITY_FOUND });
+    await updateConnection({
+      lastSyncedAt,
+      problemCode: dayCount > 0 ? null : NO_ACTIVITY_FOUND,
+      latestUrgentSample: samples.filter(findUrgentAdvice).at(-1) ?? null,
+    });
   }
 
   async function connectSource(signal) {
@@ -150,6 +155,7 @@ export function createHealthSync(services) {
     disconnectSource,
     enableBiometrics: () => runOperation('enableBiometrics', enableBiometrics),
     disableBiometrics: () => updateConnection({ includesBiometrics: false }),
+    markSampleAdvised: (sampleId) => updateConnection({ advisedSampleId: sampleId }),
     syncNow,
     syncIfDue,
     syncInBackground,

@@ -7,6 +7,8 @@ const INITIAL_CONNECTION = {
   includesBiometrics: false,
   lastSyncedAt: null,
   problemCode: null,
+  latestUrgentSample: null,
+  advisedSampleId: null,
 };
 
 /**

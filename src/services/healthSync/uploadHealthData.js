@@ -42,6 +42,7 @@ export async function uploadDays({ api, healthSource }, signal) {
   return days.length;
 }
 
+/** Resolves to the samples that it sent, oldest first. */
 export async function uploadBiometrics({ api, clock, digest, healthSource }, signal) {
   const allSamples = await healthSource.readBiometrics(SYNC_DAY_COUNT);
   const samples = selectStorableSamples(allSamples, clock.now());
@@ -51,4 +52,5 @@ export async function uploadBiometrics({ api, clock, digest, healthSource }, sig
     assertNotAborted(signal);
     await api.biometrics.saveReadings(readings);
   }
+  return samples;
 }

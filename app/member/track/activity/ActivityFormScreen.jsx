@@ -23,12 +23,12 @@ export default function ActivityFormScreen({ route }) {
   const storedRecord = findManualRecord(day);
   const { api } = useServices();
   const todayDate = useTodayDate();
-  const { control, formState, handleSubmit } = useForm({
+  const { clearErrors, control, formState, handleSubmit } = useForm({
     defaultValues: buildDefaultValues(storedRecord, day?.date ?? todayDate),
   });
   const selectedDate = useWatch({ control, name: 'date' });
   const closeScreen = useDiscardConfirmation(formState.isDirty);
-  const { baseRecord, saveEntry } = useManualEntry(storedRecord, selectedDate);
+  const { baseRecord, syncedRecords, saveEntry } = useManualEntry(storedRecord, selectedDate);
   const save = useApiMutation(saveEntry, {
     hasInlineError: true,
     successMessage: 'Activity saved',
@@ -56,9 +56,14 @@ export default function ActivityFormScreen({ route }) {
       footer={<SubmitButton mutation={save} onPress={handleSubmit(submitForm)} />}
     >
       {day && <SyncedRecords day={day} />}
+      {!day && syncedRecords.length > 0 && (
+        <Notice
+          message={`Your device has ${formatTotals(syncedRecords[0], ' and ')} for this day. Your own total counts only if it is higher.`}
+        />
+      )}
       {baseRecord && (
         <Notice
-          message={`This will be added to the ${formatTotals(baseRecord)} you have already entered for this day.`}
+          message={`This will be added to the ${formatTotals(baseRecord, ' and ')} you have already entered for this day.`}
         />
       )}
       <Card>
@@ -68,7 +73,12 @@ export default function ActivityFormScreen({ route }) {
           suffix="min"
           hint="Anything that makes you breathe faster counts, such as a brisk walk."
         />
-        <FormTextField {...getFieldProps('steps')} label="Steps" suffix="steps" />
+        <FormTextField
+          {...getFieldProps('steps')}
+          label="Steps"
+          suffix="steps"
+          onChange={() => clearErrors('exerciseMinutes')}
+        />
         <FormDateField control={control} name="date" />
       </Card>
     </Screen>

@@ -15,9 +15,13 @@ export default function ConnectDevicesScreen({ navigation }) {
   const { displayName } = useServices().healthSource;
   const syncState = useHealthSyncState();
   const { connection } = syncState;
+  const hasFailedToConnect = Boolean(connection?.problemCode) && !connection.isEnabled;
 
   return (
-    <Screen title="Connect devices" footer={connection && <SyncNowButton {...syncState} />}>
+    <Screen
+      title="Connect devices"
+      footer={connection && !hasFailedToConnect && <SyncNowButton {...syncState} />}
+    >
       {connection ? <ConnectionSwitches {...syncState} /> : <Skeleton cardCount={1} />}
       {connection?.problemCode && <SyncProblemCard problemCode={connection.problemCode} />}
       {connection?.includesBiometrics && (

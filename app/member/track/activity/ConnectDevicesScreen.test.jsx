@@ -68,6 +68,32 @@ describe('when connected', () => {
     expect(await screen.findByText('Today, 7:15 am · From a device')).toBeOnTheScreen();
   });
 
+  describe('an urgent imported reading', () => {
+    beforeEach(async () => {
+      phone.healthSource.setSamples([
+        {
+          sampleId: 'sample-1',
+          type: 'systolic',
+          value: 190,
+          measuredAt: '2027-01-08T07:15:00.000Z',
+        },
+      ]);
+      await enableSwitch('Import readings');
+    });
+
+    test('shows advice that names its value and time', async () => {
+      expect(await screen.findByText(/recorded 190 mmHg \(Today, 7:15 am\)/)).toBeOnTheScreen();
+    });
+
+    test('shows no advice on the next sync', async () => {
+      await pressButton('Close');
+      await pressButton('Sync now');
+      await screen.findByText('Sync complete');
+
+      expect(screen.queryByText('Very high blood pressure')).toBeNull();
+    });
+  });
+
   test('five quick taps on Sync now run once', async () => {
     const readDays = jest.spyOn(phone.healthSource, 'readDays');
     const button = await screen.findByRole('button', { name: 'Sync now', disabled: false });

@@ -3,12 +3,12 @@ import { formatDayAndTime } from '../../../../src/utils/dateFormat';
 import { formatCount, formatNumber } from '../../../../src/utils/textFormat';
 
 /** "30 min · 6,400 steps", without a total that is null. */
-export function formatTotals({ exerciseMinutes, steps }) {
+export function formatTotals({ exerciseMinutes, steps }, separator = ' · ') {
   const parts = [
     exerciseMinutes !== null && `${formatNumber(exerciseMinutes)} min`,
     steps !== null && formatCount(steps, 'step'),
   ];
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join(separator);
 }
 
 export function describeSource(source, isOwner) {

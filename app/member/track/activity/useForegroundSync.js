@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { useUrgentSampleAdvice } from './useUrgentSampleAdvice';
 import { useServices } from '../../../../src/context/ServicesContext';
 import { useIsInForeground, useIsOnline } from '../../../../src/hooks/useDeviceState';
 
@@ -8,6 +9,7 @@ export function useForegroundSync() {
   const { healthSync } = useServices();
   const isInForeground = useIsInForeground();
   const isOnline = useIsOnline();
+  useUrgentSampleAdvice();
 
   useEffect(() => {
     if (isInForeground && isOnline) {

@@ -1,6 +1,10 @@
 import { useState } from 'react';
 
-import { findManualRecord, sumActivityTotals } from '../../../../domain/activity';
+import {
+  findManualRecord,
+  listSyncedRecords,
+  sumActivityTotals,
+} from '../../../../domain/activity';
 import { useServices } from '../../../../src/context/ServicesContext';
 import { useApiQuery } from '../../../../src/hooks/useApiQuery';
 
@@ -14,10 +18,13 @@ export function useManualEntry(storedRecord, selectedDate) {
   const [baseRecordsByDate, setBaseRecordsByDate] = useState(
     storedRecord ? { [storedRecord.date]: null } : {},
   );
+  const query = useApiQuery(['activityDay', selectedDate], () => fetchDay(selectedDate), {
+    isTransient: true,
+  });
 
-  async function fetchManualRecord(date) {
+  async function fetchDay(date) {
     const { items } = await api.activity.listDays({ date });
-    return findManualRecord(items[0]);
+    return items[0] ?? null;
   }
 
   function saveSum(date, entries) {
@@ -29,7 +36,7 @@ export function useManualEntry(storedRecord, selectedDate) {
       await saveSum(date, [baseRecordsByDate[date]]);
       return;
     }
-    const record = await fetchManualRecord(date);
+    const record = findManualRecord(await fetchDay(date));
     if (record) {
       await api.activity.deleteRecord(record.id);
     }
@@ -39,22 +46,19 @@ export function useManualEntry(storedRecord, selectedDate) {
   async function saveEntry(entry) {
     const { date } = entry;
     const baseRecord =
-      date in baseRecordsByDate ? baseRecordsByDate[date] : await fetchManualRecord(date);
+      date in baseRecordsByDate ? baseRecordsByDate[date] : findManualRecord(await fetchDay(date));
     setBaseRecordsByDate({ ...baseRecordsByDate, [date]: baseRecord });
     await saveSum(date, [baseRecord, entry]);
     const otherDates = Object.keys(baseRecordsByDate).filter((savedDate) => savedDate !== date);
     await Promise.all(otherDates.map(restoreBaseRecord));
   }
 
-  const isBaseKnown = selectedDate in baseRecordsByDate;
-  const query = useApiQuery(
-    ['manualActivity', selectedDate],
-    () => fetchManualRecord(selectedDate),
-    {
-      isEnabled: !isBaseKnown,
-      isTransient: true,
-    },
-  );
-
-  return { baseRecord: isBaseKnown ? baseRecordsByDate[selectedDate] : query.data, saveEntry };
+  return {
+    baseRecord:
+      selectedDate in baseRecordsByDate
+        ? baseRecordsByDate[selectedDate]
+        : findManualRecord(query.data),
+    syncedRecords: listSyncedRecords(query.data),
+    saveEntry,
+  };
 }

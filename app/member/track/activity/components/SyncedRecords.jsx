@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { listSyncedRecords } from '../../../../../domain/activity';
 import DeleteButton from '../../../../../src/components/DeleteButton';
 import ListRow from '../../../../../src/components/ListRow';
 import RowGroup from '../../../../../src/components/RowGroup';
@@ -10,7 +11,7 @@ import { describeSource, formatTotals } from '../activityFormat';
 /** The records of day that came from a health platform, each of which can be deleted. */
 export default function SyncedRecords({ day }) {
   const { api } = useServices();
-  const [records, setRecords] = useState(day.records.filter(({ source }) => source !== 'manual'));
+  const [records, setRecords] = useState(listSyncedRecords(day));
 
   if (records.length === 0) {
     return null;
