@@ -6,6 +6,7 @@ import { parseEnv } from 'node:util';
 import pg from 'pg';
 
 const ENVIRONMENT_FILE_PATH = path.join(import.meta.dirname, '../../.env');
+const EXAMPLE_DATABASE_URL = 'postgres://USER:PASSWORD@localhost:5432/fourfold_dev';
 
 /** Returns the variables of the environment, and those of .env that it does not set. */
 export function readEnvironment() {
@@ -15,14 +16,30 @@ export function readEnvironment() {
   return { ...parseEnv(fileText), ...process.env };
 }
 
-export function getDevelopmentDatabaseUrl() {
+function getDevelopmentDatabaseUrl() {
   const username = encodeURIComponent(userInfo().username);
-  return readEnvironment().DATABASE_URL || `postgres://${username}@localhost:5432/fourfold_dev`;
+  const text =
+    readEnvironment().DATABASE_URL?.trim() || `postgres://${username}@localhost:5432/fourfold_dev`;
+  if (
+    !/^postgres(ql)?:\/\//.test(text) ||
+    !URL.canParse(text) ||
+    new URL(text).pathname.length < 2
+  ) {
+    // The message omits the value, which can hold a password.
+    throw new Error(
+      `DATABASE_URL must have the form ${EXAMPLE_DATABASE_URL}, with special characters in PASSWORD percent-encoded.`,
+    );
+  }
+  return new URL(text);
+}
+
+export function getDevelopmentDatabaseName() {
+  return decodeURIComponent(getDevelopmentDatabaseUrl().pathname.slice(1));
 }
 
 /** Returns the URL of databaseName on the development database's server. */
 export function getDatabaseUrl(databaseName) {
-  const url = new URL(getDevelopmentDatabaseUrl());
+  const url = getDevelopmentDatabaseUrl();
   url.pathname = `/${databaseName}`;
   return url.href;
 }
@@ -33,17 +50,15 @@ function describeSetupFailure(error) {
     'Start PostgreSQL, then either give your own user a role that can create databases:',
     `  sudo -u postgres createuser --createdb --pwprompt ${userInfo().username}`,
     'or, for another server, another role or a password, set DATABASE_URL in .env:',
-    '  DATABASE_URL=postgres://USER:PASSWORD@localhost:5432/fourfold_dev',
+    `  DATABASE_URL=${EXAMPLE_DATABASE_URL}`,
   ].join('\n');
 }
 
 async function queryMaintenanceDatabase(text, values) {
+  const connectionString = getDatabaseUrl('postgres');
   let client;
   try {
-    client = new pg.Client({
-      connectionString: getDatabaseUrl('postgres'),
-      connectionTimeoutMillis: 10_000,
-    });
+    client = new pg.Client({ connectionString, connectionTimeoutMillis: 10_000 });
     await client.connect();
     return (await client.query(text, values)).rows;
   } catch (error) {

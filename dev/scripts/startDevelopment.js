@@ -4,9 +4,10 @@ import { createRequire } from 'node:module';
 
 import { runCommand } from '../../server/runCommand.js';
 import { readIntegerSetting } from '../../server/settings.js';
-import { getDevelopmentDatabaseUrl, readEnvironment } from '../database/databaseServer.js';
+import { getDevelopmentDatabaseName, readEnvironment } from '../database/databaseServer.js';
 import { prepareDatabase } from '../database/prepareDatabase.js';
 import { describeDemoLogins, loadDemoData } from '../demo/loadDemoData.js';
+import { assertPortIsFree } from '../server/ports.js';
 import { startDevelopmentApi } from '../server/startDevelopmentApi.js';
 
 function printMail({ to, subject, text }) {
@@ -36,10 +37,14 @@ await runCommand(async () => {
   const environment = readEnvironment();
   const apiPort = readIntegerSetting(environment, 'PORT', 3000);
   const expoPort = readIntegerSetting(environment, 'EXPO_PORT', 8081);
-  const databaseName = decodeURIComponent(new URL(getDevelopmentDatabaseUrl()).pathname.slice(1));
+  if (apiPort === expoPort) {
+    throw new Error(`PORT and EXPO_PORT must differ, received ${apiPort} for both`);
+  }
+  await assertPortIsFree('PORT', apiPort);
+  await assertPortIsFree('EXPO_PORT', expoPort);
 
-  const { databaseUrl, database, repositories } = await prepareDatabase(databaseName);
-  await loadDemoData({ database, repositories });
+  const { databaseUrl, database } = await prepareDatabase(getDevelopmentDatabaseName());
+  await loadDemoData(database, new Date());
   const loginDescription = await describeDemoLogins(database);
   await database.close();
 
