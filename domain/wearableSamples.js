@@ -65,3 +65,11 @@ export function selectStorableSamples(samples, now) {
     .sort(compareOldestFirst);
   return selectFirstPerKey(selectFirstPerKey(validSamples, getInstantKey), getThinningKey);
 }
+
+/** Includes a value too extreme to store, which needs advice most, but not a device's 0 for "none". */
+export function findLatestUrgentSample(samples, now) {
+  const urgentSamples = samples.filter(
+    (sample) => sample.value > 0 && new Date(sample.measuredAt) <= now && findUrgentAdvice(sample),
+  );
+  return urgentSamples.sort(compareOldestFirst).at(-1) ?? null;
+}

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { addMilliseconds, MINUTE_MS } from './dates.js';
-import { selectStorableSamples } from './wearableSamples.js';
+import { findLatestUrgentSample, selectStorableSamples } from './wearableSamples.js';
 
 const NOW = new Date('2027-01-08T09:00:00Z');
 
@@ -78,4 +78,12 @@ test('later glucose samples never change the selection among earlier ones', () =
     }),
     { seed: 1 },
   );
+});
+
+test('a glucose too low to store is still urgent', () => {
+  expect(findLatestUrgentSample(buildSamples('glucose_mmol', [1.8, 5]), NOW).value).toBe(1.8);
+});
+
+test('a glucose of 0 is not urgent', () => {
+  expect(findLatestUrgentSample(buildSamples('glucose_mmol', [0]), NOW)).toBeNull();
 });

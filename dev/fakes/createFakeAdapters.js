@@ -41,7 +41,7 @@ function createFakeNetwork() {
 
 function createFakeAppState() {
   const { emitEvent, subscribe } = createEventSource();
-  return { subscribe, setIsInForeground: emitEvent };
+  return { subscribe, checkIsInForeground: () => true, setIsInForeground: emitEvent };
 }
 
 function createFakeLinks() {

@@ -7,7 +7,13 @@ export default function SwitchRow({ title, isOn, isDisabled = false, onChange, .
     <ListRow
       title={title}
       trailing={
-        <Switch aria-label={title} value={isOn} disabled={isDisabled} onValueChange={onChange} />
+        <Switch
+          accessible
+          aria-label={title}
+          value={isOn}
+          disabled={isDisabled}
+          onValueChange={onChange}
+        />
       }
       {...props}
     />

@@ -20,6 +20,8 @@ export function createDeviceStore({ appState, clock, network }) {
     /** Returns the function that stops monitoring. */
     startMonitoring() {
       const { refreshState } = get();
+      // iOS mounts the app when it launches it for a background task.
+      set({ isInForeground: appState.checkIsInForeground() });
       const unsubscribeFromNetwork = network.subscribe((isOnline) => set({ isOnline }));
       const unsubscribeFromAppState = appState.subscribe((isInForeground) => {
         set({ isInForeground });

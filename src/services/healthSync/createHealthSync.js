@@ -2,7 +2,6 @@ import { createHealthSyncStore } from './createHealthSyncStore';
 import { ACTIVITY_DENIED, BIOMETRICS_DENIED, HealthSourceError } from './HealthSourceError';
 import { assertNotAborted, uploadBiometrics, uploadDays } from './uploadHealthData';
 import { HOUR_MS } from '../../../domain/dates';
-import { findUrgentAdvice } from '../../../domain/urgentReadings';
 
 export const SYNC_INTERVAL_HOURS = 6;
 /** The problemCode of a sync that succeeded and found no steps or exercise minutes. */
@@ -85,14 +84,14 @@ export function createHealthSync(services) {
     const lastSyncedAt = clock.now().toISOString();
     await updateTimeZone();
     const dayCount = await uploadDays(services, signal);
-    const samples = getConnection().includesBiometrics
+    const latestUrgentSample = getConnection().includesBiometrics
       ? await uploadBiometrics(services, signal)
-      : [];
+      : null;
     assertNotAborted(signal);
     await updateConnection({
       lastSyncedAt,
       problemCode: dayCount > 0 ? null : NO_ACTIVITY_FOUND,
-      latestUrgentSample: samples.filter(findUrgentAdvice).at(-1) ?? null,
+      latestUrgentSample,
     });
   }
 

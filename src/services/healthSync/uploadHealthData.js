@@ -1,6 +1,6 @@
 import { MAX_READINGS_PER_REQUEST } from '../../../domain/biometrics';
 import { selectStorableDays } from '../../../domain/wearableDays';
-import { selectStorableSamples } from '../../../domain/wearableSamples';
+import { findLatestUrgentSample, selectStorableSamples } from '../../../domain/wearableSamples';
 
 const SYNC_DAY_COUNT = 7;
 // A blood pressure sample is two readings, which must share a request.
@@ -42,7 +42,7 @@ export async function uploadDays({ api, healthSource }, signal) {
   return days.length;
 }
 
-/** Resolves to the samples that it sent, oldest first. */
+/** Resolves to the latest urgent sample, or null. */
 export async function uploadBiometrics({ api, clock, digest, healthSource }, signal) {
   const allSamples = await healthSource.readBiometrics(SYNC_DAY_COUNT);
   const samples = selectStorableSamples(allSamples, clock.now());
@@ -52,5 +52,5 @@ export async function uploadBiometrics({ api, clock, digest, healthSource }, sig
     assertNotAborted(signal);
     await api.biometrics.saveReadings(readings);
   }
-  return samples;
+  return findLatestUrgentSample(allSamples, clock.now());
 }
