@@ -55,7 +55,8 @@ export function registerValidation(server) {
   const options = { formats: FORMATS, useDefaults: true, verbose: true };
   // Coercion would turn a JSON null into 0, so only URL parameters, which are text, get it.
   const bodyValidator = new Ajv(options);
-  const urlValidator = new Ajv({ ...options, coerceTypes: true });
+  // With strictNumbers, text that coerces to Infinity would skip the minimum and maximum checks.
+  const urlValidator = new Ajv({ ...options, coerceTypes: true, strictNumbers: false });
 
   server.setValidatorCompiler(({ schema, httpPart }) =>
     httpPart === 'body' ? bodyValidator.compile(schema) : urlValidator.compile(schema),
