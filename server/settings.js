@@ -1,6 +1,8 @@
 const DEFAULT_PORT = 3000;
 const DEFAULT_DATABASE_POOL_SIZE = 10;
 const DEFAULT_RATE_LIMIT_PER_MINUTE = 600;
+// Short enough that a phone receives the 503 before its own 15 s timeout.
+const DEFAULT_SMTP_TIMEOUT_MS = 10_000;
 
 export function readRequiredSetting(environment, name) {
   const value = environment[name]?.trim();
@@ -36,6 +38,7 @@ export function readSettings(environment) {
   return {
     databaseUrl: readRequiredSetting(environment, 'DATABASE_URL'),
     smtpUrl: readRequiredSetting(environment, 'SMTP_URL'),
+    smtpTimeoutMs: readIntegerSetting(environment, 'SMTP_TIMEOUT_MS', DEFAULT_SMTP_TIMEOUT_MS),
     mailFrom: readRequiredSetting(environment, 'MAIL_FROM'),
     host: environment.HOST || '127.0.0.1',
     port: readIntegerSetting(environment, 'PORT', DEFAULT_PORT),

@@ -16,6 +16,10 @@ test('names a PORT that is not an integer', () => {
   );
 });
 
+test("limits an SMTP delivery to 10 s by default, within the phone's 15 s", () => {
+  expect(readSettings(ENVIRONMENT).smtpTimeoutMs).toBe(10_000);
+});
+
 test.each([
   [undefined, false],
   ['false', false],

@@ -14,6 +14,7 @@ import { createPhone, launchApp, setUpFakeApi } from '../../dev/testing/phone';
 import { repeatInSequence } from '../../dev/testing/repeatCalls';
 import { enterText, pressButton } from '../../dev/testing/userActions';
 import { MINUTE_MS } from '../../domain/dates';
+import { ApiError } from '../../server/errors';
 import { storeEmailCode } from '../../server/features/auth/emailCodes';
 
 const UNKNOWN_CODE = 'ZZZZZZZZZZ';
@@ -61,6 +62,15 @@ describe('Welcome', () => {
     await submitActivationForm(await createActivationCode(api, { status: 'expired' }), email);
 
     expect(await screen.findByText(/code expired/)).toBeOnTheScreen();
+  });
+
+  test('an address that the SMTP server rejects asks to check its spelling', async () => {
+    const rejection = new ApiError(400, 'email_rejected', 'The SMTP server rejected the address');
+    jest.spyOn(api.mailer, 'sendMail').mockRejectedValueOnce(rejection);
+
+    await submitSignInForm(email);
+
+    expect(await screen.findByText(/to that address. Check the spelling/)).toBeOnTheScreen();
   });
 
   test('shows the no-internet message while offline', async () => {

@@ -10,6 +10,7 @@ const MESSAGES_BY_CODE = {
   code_unknown: 'Activation code unknown. Check each character and try again.',
   code_used: 'Activation code already used. If you have an account, choose Sign in.',
   code_expired: 'Activation code expired. Ask your provider for a new one.',
+  email_rejected: 'We could not send an e-mail to that address. Check the spelling and try again.',
   otp_invalid: 'That code is not right, or it has expired. Try again, or ask for a new one.',
 };
 

@@ -17,7 +17,11 @@ let email;
 beforeAll(async () => {
   const { smtpUrl, close } = await startSmtpReceiver(() => {});
   await close();
-  unreachableMailer = createSmtpMailer({ smtpUrl, mailFrom: 'fourfold@example.com' });
+  unreachableMailer = createSmtpMailer({
+    smtpUrl,
+    smtpTimeoutMs: 10_000,
+    mailFrom: 'fourfold@example.com',
+  });
 });
 
 beforeEach(async () => {
