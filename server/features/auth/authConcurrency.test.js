@@ -5,20 +5,11 @@ import {
   getWrongEmailCode,
   readEmailCode,
 } from '../../../dev/testing/auth.js';
+import { countOutcomes } from '../../../dev/testing/countOutcomes.js';
 import { repeatConcurrently, repeatInSequence } from '../../../dev/testing/repeatCalls.js';
 import { setUpTestApi } from '../../../dev/testing/setUpTestApi.js';
 
 const api = setUpTestApi();
-
-/** Counts responses by error code, and successful ones by status. */
-function countOutcomes(responses) {
-  const counts = {};
-  for (const { body, status } of responses) {
-    const outcome = body.code ?? status;
-    counts[outcome] = (counts[outcome] ?? 0) + 1;
-  }
-  return counts;
-}
 
 /** Returns a new address that has been sent an e-mail code for activationCode. */
 async function startActivation(activationCode) {
