@@ -10,7 +10,7 @@ import { uploadLabFile } from '../testing/labs.js';
 
 const LAB_REPORT_PATH = path.join(import.meta.dirname, 'sampleLabReport.pdf');
 
-/** Adds an alert, unread messages and a lab report through the real routes, within transaction. */
+/** Adds unread messages, a tick, an alert and a lab report through the real routes, in transaction. */
 export async function addRecentEvents(transaction, now) {
   const repositories = createRepositories({
     ...transaction,
@@ -33,6 +33,10 @@ export async function addRecentEvents(transaction, now) {
       body: 'A whole year, Maya, and your latest results show it. What would you like to work on next?',
     }),
   );
+  await sendRequestAs(member.email, async (api) => {
+    const { nextTask } = (await api.get('/home')).body;
+    return api.put(`/enrolments/${nextTask.enrolmentId}/tasks/${nextTask.id}`);
+  });
   await sendRequestAs('unread@example.com', (api) =>
     api.post('/messages', {
       body: 'My knee aches after longer walks. Would swimming count instead?',

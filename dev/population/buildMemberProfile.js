@@ -15,12 +15,12 @@ const CARE_PLANS = [
 
 /**
  * Returns the input of generatePopulation for one member. The same seed, a non-negative integer,
- * gives the same member and history.
+ * gives the same member and history. generatePopulation also needs overrides.coachId.
  *
  * The history starts dayCount - 1 days ago and ends inactiveDayCount days ago. Measurements fall
  * from their start values in proportion to improvement, which runs from 0 to 1.
  */
-export function buildMemberProfile(seed, { coachId, ...overrides }) {
+export function buildMemberProfile(seed, overrides = {}) {
   const selectItem = (items) => items[seed % items.length];
   const sex = overrides.sex ?? selectItem(['female', 'male']);
   const heightCm = (sex === 'male' ? 170 : 157) + (seed % 17);
@@ -31,7 +31,6 @@ export function buildMemberProfile(seed, { coachId, ...overrides }) {
     id: getGeneratedId(`member:${seed}`),
     email: `member${seed}@example.com`,
     displayName: `${selectItem(FIRST_NAMES_BY_SEX[sex])} ${selectItem(LAST_NAMES)}`,
-    coachId,
     birthDate: addDays('1958-01-01', (seed * 2741) % 11_000),
     sex,
     heightCm,

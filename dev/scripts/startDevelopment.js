@@ -7,8 +7,11 @@ import { readIntegerSetting } from '../../server/settings.js';
 import { getDevelopmentDatabaseName, readEnvironment } from '../database/databaseServer.js';
 import { prepareDatabase } from '../database/prepareDatabase.js';
 import { describeDemoLogins, loadDemoData } from '../demo/loadDemoData.js';
+import { describePhoneAddress } from '../server/describePhoneAddress.js';
 import { assertPortIsFree } from '../server/ports.js';
 import { startDevelopmentApi } from '../server/startDevelopmentApi.js';
+
+const PARENT_POLL_INTERVAL_MS = 500;
 
 function printMail({ to, subject, text }) {
   console.log(`\n--- E-mail to ${to}: ${subject}\n${text.trim()}\n---`);
@@ -20,17 +23,30 @@ function startExpo(apiPort, expoPort) {
     process.execPath,
     [cliPath, 'start', '--port', expoPort, ...process.argv.slice(2), 'dev'],
     {
-      // Expo prints its QR code only to an inherited terminal.
       stdio: 'inherit',
       env: {
-        ...process.env,
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
+        // With 0, Expo offers its keyboard commands and downloads React Native DevTools.
         EXPO_UNSTABLE_HEADLESS: '1',
+        ...process.env,
         EXPO_PUBLIC_DEV_API_PORT: apiPort,
       },
     },
   );
+}
+
+function forwardStopSignals(expoProcess) {
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => expoProcess.kill(signal));
+  }
+  // npm passes SIGTERM to its shell, and dash then exits without passing it on.
+  const parentId = process.ppid;
+  setInterval(() => {
+    if (process.ppid !== parentId) {
+      expoProcess.kill();
+    }
+  }, PARENT_POLL_INTERVAL_MS).unref();
 }
 
 await runCommand(async () => {
@@ -54,14 +70,13 @@ await runCommand(async () => {
     port: apiPort,
     onMail: printMail,
   });
-  console.log(`\nAPI:              http://localhost:${apiPort}`);
+  console.log(describePhoneAddress(environment, expoPort));
+  console.log(`API:              http://localhost:${apiPort}`);
   console.log(`Browser preview:  http://localhost:${expoPort}`);
   console.log(`${loginDescription}\nE-mails, with their sign-in codes, are printed here.\n`);
 
   const expoProcess = startExpo(apiPort, expoPort);
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.on(signal, () => expoProcess.kill(signal));
-  }
+  forwardStopSignals(expoProcess);
   const [exitCode] = await once(expoProcess, 'exit');
   await server.close();
   process.exitCode = exitCode ?? 0;
