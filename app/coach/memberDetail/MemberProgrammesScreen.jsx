@@ -1,0 +1,10 @@
+import MemberScreen from './components/MemberScreen';
+import ProgrammesSegment from '../../member/coach/programmes/ProgrammesSegment';
+
+function ProgrammesLayout(props) {
+  return <MemberScreen title="Programmes" isScrollable={false} {...props} />;
+}
+
+export default function MemberProgrammesScreen() {
+  return <ProgrammesSegment Layout={ProgrammesLayout} />;
+}
