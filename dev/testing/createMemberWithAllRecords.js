@@ -32,11 +32,12 @@ async function addCoachingRecords(member, coach) {
   const memberQuery = `memberId=${member.id}`;
   const recommendation = { pillar: 'exercise', text: 'Confidential advice' };
   await sendMessage(member, member, 'Confidential question');
-  await coach.get(`/biometrics?${memberQuery}`);
   return {
+    alert: (await coach.get(`/alerts?${memberQuery}`)).body.items[0],
     enrolment: await joinProgramme(member, 'eat-well', 1),
     message: await sendMessage(coach, member, 'Confidential answer'),
     recommendation: (await coach.post(`/recommendations?${memberQuery}`, recommendation)).body,
+    savedReply: (await coach.post('/saved-replies', { text: 'Confidential reply' })).body,
   };
 }
 

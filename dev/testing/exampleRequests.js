@@ -41,6 +41,8 @@ export const EXAMPLE_REQUEST_BUILDERS = {
   }),
   'DELETE /me': buildEmptyRequest,
   'GET /me/access-log': buildEmptyRequest,
+  'GET /me/export': buildEmptyRequest,
+  'GET /me/doctor-summary': buildEmptyRequest,
 
   'GET /home': buildEmptyRequest,
   'GET /scores': buildMemberRequest,
@@ -144,6 +146,17 @@ export const EXAMPLE_REQUEST_BUILDERS = {
     query: { memberId: member.id },
     body: { throughMessageId: message.id },
   }),
+
+  'GET /members': ({ member }) => ({ query: { q: member.email } }),
+  'GET /members/:memberId': ({ member }) => ({ params: { memberId: member.id } }),
+  'GET /alerts': buildMemberRequest,
+  'POST /alerts/:id/resolve': ({ member, alert }) => ({
+    params: { id: alert.id },
+    query: { memberId: member.id },
+  }),
+  'GET /saved-replies': buildEmptyRequest,
+  'POST /saved-replies': () => ({ body: { text: 'Confidential reply' } }),
+  'DELETE /saved-replies/:id': ({ savedReply }) => ({ params: { id: savedReply.id } }),
 
   'GET /articles': () => ({ query: { q: 'Confidential', condition: 'prediabetes' } }),
   'GET /articles/:id': async (records, api) => {

@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { waitUntil } from './waitUntil.js';
@@ -62,7 +63,13 @@ export async function startServerProcess(environment) {
 
   return {
     origin,
-    pid: child.pid,
+    /** Needs Linux's /proc. */
+    readPeakRssMib() {
+      const [, kibibytes] = /VmHWM:\s+(\d+)/.exec(
+        readFileSync(`/proc/${child.pid}/status`, 'utf8'),
+      );
+      return Math.ceil(kibibytes / 1024);
+    },
     /** Mirrors Fastify's inject over HTTP, so that createApiCaller accepts this server. */
     inject: (request) => sendHttpRequest(origin, request),
     /** Resolves, once the process has ended, to its exitCode and its stdout and stderr. */

@@ -20,6 +20,8 @@ const EXPECTED_STATUSES = {
   'PATCH /me': [401, 200, 200, 200, 200],
   'DELETE /me': [401, 204, 403, 403, 204],
   'GET /me/access-log': [401, 200, 403, 403, 200],
+  'GET /me/export': [401, 200, 403, 403, 200],
+  'GET /me/doctor-summary': [401, 200, 403, 403, 200],
 
   'GET /home': [401, 200, 403, 403, 200],
   'GET /scores': [401, 404, 404, 200, 200],
@@ -85,6 +87,14 @@ const EXPECTED_STATUSES = {
   'POST /messages': [401, 404, 404, 200, 200],
   'POST /messages/read': [401, 404, 404, 204, 204],
 
+  'GET /members': [401, 403, 200, 200, 403],
+  'GET /members/:memberId': [401, 403, 404, 200, 403],
+  'GET /alerts': [401, 403, 404, 200, 403],
+  'POST /alerts/:id/resolve': [401, 403, 404, 200, 403],
+  'GET /saved-replies': [401, 403, 200, 200, 403],
+  'POST /saved-replies': [401, 403, 200, 200, 403],
+  'DELETE /saved-replies/:id': [401, 403, 404, 204, 403],
+
   'GET /articles': [401, 200, 200, 200, 200],
   'GET /articles/:id': [401, 200, 200, 200, 200],
   'GET /offers': [401, 200, 403, 403, 200],
@@ -129,16 +139,19 @@ test.each(Object.entries(EXPECTED_STATUSES))('%s answers %j', async (routeName, 
   expect(statuses).toEqual(expected);
 });
 
-test.each(['GET /labs/:id', 'GET /labs/:id/file', 'POST /labs/:id/review', 'POST /messages/read'])(
-  "%s hides the owner's record from a coach who names another member",
-  async (routeName) => {
-    const other = await createCoachedMember(api);
+test.each([
+  'GET /labs/:id',
+  'GET /labs/:id/file',
+  'POST /labs/:id/review',
+  'POST /alerts/:id/resolve',
+  'POST /messages/read',
+])("%s hides the owner's record from a coach who names another member", async (routeName) => {
+  const other = await createCoachedMember(api);
 
-    const response = await sendForOtherMember(other.coach, routeName, other.member.id);
+  const response = await sendForOtherMember(other.coach, routeName, other.member.id);
 
-    expect(response.status).toBe(404);
-  },
-);
+  expect(response.status).toBe(404);
+});
 
 test.each(['member', 'coach'])("another %s's reads hold none of the owner's data", async (role) => {
   const other = await createCoachedMember(api);

@@ -56,6 +56,18 @@ test.each(ROUTE_NAMES)('%s never answers a corrupt field with a 5xx', async (rou
   );
 });
 
+test('no read gives a 5xx for a member who has no profile and no records', async () => {
+  const { coach } = readOnlyRecords;
+  const member = await api.createMemberWithoutProfile({ coachId: coach.id });
+  const records = { ...readOnlyRecords, member };
+
+  for (const routeName of ROUTE_NAMES.filter((name) => name.startsWith('GET'))) {
+    const caller = getAuthorizedCaller(routesByName[routeName], records);
+    const request = await EXAMPLE_REQUEST_BUILDERS[routeName](records, api);
+    expectSuccessOrClientError(await sendRouteRequest(caller, routeName, request));
+  }
+});
+
 test.each(['Infinity', '-Infinity', '1e999'])('limit=%s gets 400', async (limit) => {
   const response = await readOnlyRecords.member.get(`/biometrics?limit=${limit}`);
 
