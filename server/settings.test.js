@@ -28,3 +28,20 @@ test.each([
 ])('reads TRUST_PROXY %s as %s', (text, expected) => {
   expect(readSettings({ ...ENVIRONMENT, TRUST_PROXY: text }).trustProxy).toBe(expected);
 });
+
+test('reads TRUST_PROXY 1 as trusting only the nearest hop', () => {
+  const { trustProxy } = readSettings({ ...ENVIRONMENT, TRUST_PROXY: '1' });
+
+  expect([0, 1].map((hopIndex) => trustProxy('127.0.0.1', hopIndex))).toEqual([true, false]);
+});
+
+test.each([
+  ['SMTP_URL', 'mail.example.com'],
+  ['SMTP_TIMEOUT_MS', '0'],
+  ['LOG_LEVEL', 'verbose'],
+  ['TRUST_PROXY', 'yes'],
+  ['RATE_LIMIT_PER_MINUTE', '0'],
+  ['DATABASE_POOL_SIZE', '0'],
+])('names %s when it is "%s"', (name, text) => {
+  expect(() => readSettings({ ...ENVIRONMENT, [name]: text })).toThrow(`${name} must`);
+});
