@@ -38,8 +38,11 @@ async function prepareExampleRequests(api, getRecords) {
 
 /** Returns the distinct statuses of the responses. */
 async function sendRequests(senders) {
-  const responses = await Promise.all(senders.map((sendRequest) => sendRequest()));
-  return [...new Set(responses.map((response) => response.status))].sort();
+  const statuses = new Set();
+  for (const sendRequest of senders) {
+    statuses.add((await sendRequest()).status);
+  }
+  return [...statuses].sort();
 }
 
 /** Makes every write fail with sqlState, and with the whole row as its message and detail. */
