@@ -1,5 +1,4 @@
 import { SORT_KEY_LENGTH } from './memberCursor.js';
-import { BIOMETRIC_TYPES } from '../../../domain/biometrics.js';
 import { ATTENTION_REASONS } from '../../../domain/memberList.js';
 import { ALERT_COLUMNS } from '../alerts/alertRepository.js';
 
@@ -10,10 +9,7 @@ const LATEST_ACTION_TIMES = [
   '(SELECT max(logged_at) FROM food_entries WHERE member_id = members.id)',
   `(SELECT (max(date) + time '12:00') AT TIME ZONE 'UTC'
     FROM activity_days WHERE member_id = members.id)`,
-  ...BIOMETRIC_TYPES.map(
-    (type) =>
-      `(SELECT max(measured_at) FROM biometrics WHERE member_id = members.id AND type = '${type}')`,
-  ),
+  '(SELECT max(measured_at) FROM biometrics WHERE member_id = members.id)',
   '(SELECT saved_at FROM check_ins WHERE member_id = members.id ORDER BY local_date DESC LIMIT 1)',
   '(SELECT max(ticked_at) FROM task_ticks WHERE member_id = members.id)',
   '(SELECT max(completed_at) FROM assessment_responses WHERE member_id = members.id)',
@@ -43,6 +39,7 @@ const MEMBER_STATES_QUERY = `
     ) AS unreviewed_labs
   WHERE coach_id = $1`;
 
+// sort_key is when the member's first reason began or, without a reason, their name.
 const MEMBER_LIST_QUERY = `
   WITH member_states AS MATERIALIZED (${MEMBER_STATES_QUERY}),
   ranked_members AS (
@@ -92,9 +89,9 @@ const MEMBER_LIST_QUERY = `
 export function createMemberListRepository(database) {
   return {
     /**
-     * Returns `rows`, the members after `position` that match filter and searchText. Whatever those
-     * are, assignedMemberIds covers all of the coach's members, and reasonLists holds the `reasons`
-     * of each who has any. A member with no action after activeAfter is inactive.
+     * Returns { rows, assignedMemberIds, reasonLists }. rows are the members after `position` that
+     * match filter and searchText. The other two cover all of the coach's members: reasonLists
+     * holds each non-empty `reasons`. A member with no action after activeAfter is inactive.
      */
     getMemberList(coachId, { activeAfter, filter, searchText, position, rowLimit }) {
       return database.queryRow(MEMBER_LIST_QUERY, [
