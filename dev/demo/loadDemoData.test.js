@@ -1,6 +1,7 @@
 import { describeDemoLogins, loadDemoData } from './loadDemoData.js';
 import { createDatabase } from '../../server/database/createDatabase.js';
 import { createRepositories } from '../../server/database/createRepositories.js';
+import { listMembers } from '../../server/features/memberList/memberListService.js';
 import { getCurrentScores } from '../../server/features/scores/scoreService.js';
 import { createTestDatabase } from '../testing/createTestDatabase.js';
 
@@ -47,15 +48,24 @@ test('replaces used activation codes with ones that assign the coach', async () 
   ).toEqual([{ email: 'coach@example.com', unused_code_count: 3 }]);
 });
 
-test('gives the coach an alert, an unread message and a lab report to review', async () => {
+test('gives the coach a member in each state of the Member List', async () => {
   await loadDemoData(database, NOW);
+  const repositories = createRepositories(database);
+  const account = await repositories.account.findAccountByEmail('coach@example.com');
 
-  expect(await database.queryRow('SELECT * FROM admin.coach_workload')).toMatchObject({
-    member_count: 9,
-    open_alert_count: 1,
-    unread_message_count: 1,
-    unreviewed_lab_count: 1,
-  });
+  const { items } = await listMembers(
+    repositories,
+    { account, now: NOW },
+    { filter: 'all', limit: 5 },
+  );
+
+  expect(items.map(({ reasons }) => reasons)).toEqual([
+    ['alerts'],
+    ['unread'],
+    ['labs'],
+    ['inactive'],
+    [],
+  ]);
 });
 
 test("improves the demo member's health score over a year", async () => {
