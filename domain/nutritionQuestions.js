@@ -39,7 +39,7 @@ export const NUTRITION_QUESTIONS = [
     ]),
     recommendations: [
       'Buy three pieces of a fruit you like this week, and keep them where you will see them.',
-      'Add fruit to breakfast on five days this week, such as a sliced banana or a handful of berries.',
+      'Add fruit to breakfast on five days this week, such as a sliced apple or a handful of berries.',
     ],
   },
   {
@@ -123,7 +123,7 @@ export const NUTRITION_QUESTIONS = [
     options: buildOptions(['15 or more', '8 to 14', '4 to 7', '1 to 3', 'None']),
     recommendations: [
       'Note each alcoholic drink for a week, then ask your doctor how to cut down safely. Stopping suddenly can be harmful if you drink heavily.',
-      'Plan three alcohol-free days this week, and choose a smaller glass on the other days.',
+      'Plan at least three alcohol-free days this week. If you are pregnant or have a liver condition, none is safest, so ask your doctor for help to stop.',
     ],
   },
 ];
