@@ -27,13 +27,14 @@ afterEach(() => deployment.database.queryRows('DROP FUNCTION IF EXISTS fail_writ
 
 /** Returns a function for each route that sends its example request. */
 async function prepareExampleRequests(api, getRecords) {
-  const senders = [];
-  for (const [routeName, route] of Object.entries(await getRegisteredRoutes(api.repositories))) {
-    const records = await getRecords(route);
-    const request = await EXAMPLE_REQUEST_BUILDERS[routeName](records, api);
-    senders.push(() => sendRouteRequest(getAuthorizedCaller(route, records), routeName, request));
-  }
-  return senders;
+  const routesByName = await getRegisteredRoutes(api.repositories);
+  return Promise.all(
+    Object.entries(routesByName).map(async ([routeName, route]) => {
+      const records = await getRecords(route);
+      const request = await EXAMPLE_REQUEST_BUILDERS[routeName](records, api);
+      return () => sendRouteRequest(getAuthorizedCaller(route, records), routeName, request);
+    }),
+  );
 }
 
 /** Returns the distinct statuses of the responses. */
