@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useIsOnline } from './useDeviceState';
 import { useFeedback } from './useFeedback';
 import { useServices } from '../context/ServicesContext';
+import { SESSION_ENDED } from '../services/api/ApiError';
 import { getErrorMessage } from '../services/api/errorMessages';
 
 /**
@@ -42,6 +43,9 @@ export function useApiMutation(sendRequest, options = {}) {
   }
 
   function handleFailure(requestError) {
+    if (requestError.code === SESSION_ENDED) {
+      return;
+    }
     setError(requestError);
     if (!hasInlineError || !isMountedRef.current) {
       showToast(getErrorMessage(requestError, messagesByCode), { isError: true });
@@ -55,9 +59,9 @@ export function useApiMutation(sendRequest, options = {}) {
     isPendingRef.current = true;
     setIsPending(true);
     setError(null);
+    let result;
     try {
-      handleSuccess(await sendRequest(input), input);
-      return true;
+      result = await sendRequest(input);
     } catch (requestError) {
       handleFailure(requestError);
       return false;
@@ -65,6 +69,8 @@ export function useApiMutation(sendRequest, options = {}) {
       isPendingRef.current = false;
       setIsPending(false);
     }
+    handleSuccess(result, input);
+    return true;
   }
 
   return {
