@@ -48,3 +48,7 @@ export function isProfileComplete(member) {
 export function isPregnant(member) {
   return member.conditions.includes('pregnancy');
 }
+
+export function getMemberName({ displayName, email }) {
+  return displayName ?? email;
+}

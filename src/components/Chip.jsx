@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import Text from './Text';
 import Touchable from './Touchable';
-import { RADIUS, SPACE } from '../constants/layout';
+import { MIN_TOUCH_SIZE, SPACE } from '../constants/layout';
 import { useColors } from '../hooks/useColors';
 
 export default function Chip({ label, isSelected = false, ...props }) {
@@ -26,7 +26,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACE.md,
-    borderRadius: RADIUS.pill,
+    borderRadius: MIN_TOUCH_SIZE / 2,
     borderWidth: 1,
   },
 });

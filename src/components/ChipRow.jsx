@@ -3,12 +3,13 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACE } from '../constants/layout';
 
 /** Wraps its chips onto more lines or, with isScrollable, scrolls them to the screen's edges. */
-export default function ChipRow({ isScrollable = false, ...props }) {
+export default function ChipRow({ isScrollable = false, scrollViewRef, ...props }) {
   if (!isScrollable) {
     return <View {...props} style={[styles.row, styles.wrapping]} />;
   }
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

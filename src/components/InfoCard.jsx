@@ -4,12 +4,15 @@ import Card from './Card';
 import IconTile from './IconTile';
 import Text from './Text';
 import { SPACE } from '../constants/layout';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 
 export default function InfoCard({ icon, tone, title, paragraphs }) {
+  const hasLargeText = useHasLargeText();
+
   return (
     <Card>
       <View style={styles.header}>
-        <IconTile icon={icon} tone={tone} />
+        {!hasLargeText && <IconTile icon={icon} tone={tone} />}
         <Text variant="subheading" role="heading">
           {title}
         </Text>

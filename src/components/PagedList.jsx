@@ -48,6 +48,7 @@ export default function PagedList({
 
   return (
     <FlatList
+      tabIndex={0}
       data={items}
       renderItem={renderRow}
       keyExtractor={getItemKey}

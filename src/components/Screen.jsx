@@ -3,7 +3,8 @@ import { useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACE, TAB_BAR_SIZE } from '../constants/layout';
+import { MAX_FONT_SCALE, SPACE, TAB_BAR_SIZE } from '../constants/layout';
+import { MaxFontScaleContext } from '../context/MaxFontScaleContext';
 import { useColors } from '../hooks/useColors';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { useRefreshControl } from '../hooks/useRefreshControl';
@@ -53,19 +54,22 @@ export default function Screen({
             },
           ]}
         >
-          {header ?? (
-            <ScreenHeader
-              title={title}
-              subtitle={subtitle}
-              action={headerAction}
-              hasBackButton={!isTab}
-            />
-          )}
-          <ConnectionBanner query={query} />
-          {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
+          <MaxFontScaleContext value={MAX_FONT_SCALE.fixed}>
+            {header ?? (
+              <ScreenHeader
+                title={title}
+                subtitle={subtitle}
+                action={headerAction}
+                hasBackButton={!isTab}
+              />
+            )}
+            <ConnectionBanner query={query} />
+            {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
+          </MaxFontScaleContext>
           {isScrollable ? (
             <ScrollView
               ref={scrollViewRef}
+              tabIndex={0}
               refreshControl={refreshControl}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
@@ -75,7 +79,9 @@ export default function Screen({
           ) : (
             <View style={styles.fill}>{children}</View>
           )}
-          {footer && <View style={styles.footer}>{footer}</View>}
+          <MaxFontScaleContext value={MAX_FONT_SCALE.fixed}>
+            {footer && <View style={styles.footer}>{footer}</View>}
+          </MaxFontScaleContext>
         </View>
       </KeyboardAvoidingView>
     </View>

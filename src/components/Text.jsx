@@ -1,11 +1,13 @@
+import { useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
 
 import { getTextColor } from '../constants/colors';
-import { FONT_SIZE } from '../constants/layout';
+import { FONT_SIZE, MAX_FONT_SCALE } from '../constants/layout';
+import { MaxFontScaleContext } from '../context/MaxFontScaleContext';
 import { useColors } from '../hooks/useColors';
 
-const MAX_FONT_SCALE = 2;
+const LARGE_VARIANTS = ['title', 'heading'];
 const SECONDARY_VARIANTS = ['secondary', 'caption', 'overline'];
 
 /** variant is the name of a style below. */
@@ -13,10 +15,14 @@ export default function Text({ variant = 'body', tone, isBold, isCentered, style
   const colors = useColors();
   const defaultTone = SECONDARY_VARIANTS.includes(variant) ? 'secondaryText' : 'text';
   const color = getTextColor(colors, tone ?? defaultTone);
+  const maxFontScale = Math.min(
+    useContext(MaxFontScaleContext),
+    LARGE_VARIANTS.includes(variant) ? MAX_FONT_SCALE.largeVariant : MAX_FONT_SCALE.content,
+  );
 
   return (
     <PaperText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       {...props}
       style={[
         styles.text,

@@ -9,6 +9,9 @@ export const FONT_SIZE = {
   title: 28,
 };
 
+// `fixed` is for what does not scroll, which must leave room for the content.
+export const MAX_FONT_SCALE = { content: 2, largeVariant: 1.6, fixed: 1.3 };
+
 export const MIN_TOUCH_SIZE = 44;
 export const CONTROL_HEIGHT = 48;
 export const TAB_BAR_SIZE = { height: 64, margin: 12 };

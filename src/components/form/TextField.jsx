@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { CONTROL_HEIGHT, FONT_SIZE, RADIUS, SPACE } from '../../constants/layout';
+import { CONTROL_HEIGHT, FONT_SIZE, MAX_FONT_SCALE, RADIUS, SPACE } from '../../constants/layout';
 import { useColors } from '../../hooks/useColors';
 import Icon from '../Icon';
 import Text from '../Text';
@@ -44,7 +44,7 @@ export default function TextField({
         {icon && <Icon name={icon} />}
         <TextInput
           aria-label={label}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.content}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           placeholderTextColor={colors.secondaryText}
           {...props}

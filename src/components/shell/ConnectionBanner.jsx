@@ -1,10 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
+import { toTint } from '../../constants/colors';
 import { SPACE } from '../../constants/layout';
+import { useColors } from '../../hooks/useColors';
 import { useIsOnline, useTodayDate } from '../../hooks/useDeviceState';
 import { CONNECTION_FAILED } from '../../services/api/ApiError';
 import { formatDayAndTime } from '../../utils/dateFormat';
-import Notice from '../Notice';
+import Icon from '../Icon';
+import Text from '../Text';
 
 function describeFailure(isOnline, error) {
   if (!isOnline) {
@@ -17,6 +20,7 @@ function describeFailure(isOnline, error) {
 
 /** Shows while the phone is offline, or while query displays cached data that it failed to refresh. */
 export default function ConnectionBanner({ query }) {
+  const backgroundColor = toTint(useColors().warning);
   const isOnline = useIsOnline();
   const todayDate = useTodayDate();
 
@@ -27,16 +31,21 @@ export default function ConnectionBanner({ query }) {
     ? `Last updated: ${formatDayAndTime(query.fetchedAt, todayDate)}.`
     : 'Changes need an internet connection.';
   return (
-    <View style={styles.banner}>
-      <Notice
-        tone="warning"
-        icon="cloud-offline"
-        message={`${describeFailure(isOnline, query?.error)} ${detail}`}
-      />
+    <View style={[styles.banner, { backgroundColor }]}>
+      <Icon name="cloud-offline" size={16} tone="warning" />
+      <Text variant="caption" tone="text">
+        {describeFailure(isOnline, query?.error)} {detail}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: SPACE.lg },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.xs,
+  },
 });

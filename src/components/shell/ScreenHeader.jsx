@@ -5,12 +5,8 @@ import { CONTROL_HEIGHT, SPACE } from '../../constants/layout';
 import IconButton from '../IconButton';
 import Text from '../Text';
 
-// The header does not scroll, so it must leave room for the content when text is enlarged.
-const MAX_HEADER_FONT_SCALE = 1.4;
-
 export default function ScreenHeader({ title, subtitle, action, hasBackButton }) {
   const navigation = useNavigation();
-  const textProps = { numberOfLines: 2, maxFontSizeMultiplier: MAX_HEADER_FONT_SCALE };
 
   return (
     <View style={styles.header}>
@@ -23,11 +19,11 @@ export default function ScreenHeader({ title, subtitle, action, hasBackButton })
         />
       )}
       <View style={[styles.titles, !hasBackButton && styles.subtitleAbove]}>
-        <Text variant={hasBackButton ? 'subheading' : 'title'} role="heading" {...textProps}>
+        <Text variant={hasBackButton ? 'subheading' : 'title'} role="heading" numberOfLines={2}>
           {title}
         </Text>
         {subtitle && (
-          <Text variant="secondary" {...textProps}>
+          <Text variant="secondary" numberOfLines={2}>
             {subtitle}
           </Text>
         )}
@@ -44,7 +40,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.sm,
     marginHorizontal: SPACE.lg,
-    marginTop: SPACE.md,
+    marginTop: SPACE.sm,
   },
   backButton: { marginLeft: -SPACE.md, marginRight: -SPACE.xs },
   titles: { flex: 1 },

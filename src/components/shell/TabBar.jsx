@@ -1,16 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADIUS, TAB_BAR_SIZE } from '../../constants/layout';
+import { MAX_FONT_SCALE, RADIUS, TAB_BAR_SIZE } from '../../constants/layout';
 import { useServices } from '../../context/ServicesContext';
 import { useColors } from '../../hooks/useColors';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import Icon from '../Icon';
 import Text from '../Text';
 import Touchable from '../Touchable';
-
-// Five labels share the width, as in the platforms' own tab bars, which do not scale at all.
-const MAX_LABEL_SCALE = 1.3;
 
 /** state and navigation come from React Navigation's tabBar option. */
 export default function TabBar({ state, navigation, iconsByRouteName }) {
@@ -49,7 +46,7 @@ export default function TabBar({ state, navigation, iconsByRouteName }) {
             style={styles.tab}
           >
             <Icon name={isSelected ? icon : `${icon}-outline`} size={24} tone={tone} />
-            <Text variant="caption" isBold tone={tone} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+            <Text variant="caption" isBold tone={tone} maxFontSizeMultiplier={MAX_FONT_SCALE.fixed}>
               {route.name}
             </Text>
           </Touchable>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { RADIUS, SPACE } from '../../constants/layout';
+import { MAX_FONT_SCALE, RADIUS, SPACE } from '../../constants/layout';
 import { useServices } from '../../context/ServicesContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useColors } from '../../hooks/useColors';
@@ -41,7 +41,7 @@ export default function ToastHost() {
         style={[styles.toast, { backgroundColor: toast.isError ? colors.danger : colors.text }]}
       >
         <Icon name={toast.isError ? 'alert-circle' : 'checkmark-circle'} tone="onFill" />
-        <Text isBold tone="onFill">
+        <Text isBold tone="onFill" maxFontSizeMultiplier={MAX_FONT_SCALE.fixed}>
           {toast.message}
         </Text>
       </View>
