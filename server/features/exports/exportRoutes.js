@@ -34,7 +34,7 @@ export function registerExportRoutes(server, dependencies) {
     preHandler: createTransferLimiter(EXPORT_LIMITS),
     handler(request, reply) {
       const { mimeType, generateText } = EXPORTERS_BY_FORMAT[request.query.format];
-      const stream = Readable.from(generateText(dependencies, request), { objectMode: false });
+      const stream = Readable.from(generateText(dependencies, request));
       return reply.type(`${mimeType}; charset=utf-8`).send(stream);
     },
   });

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 import {
   BLOOD_PRESSURE_PANEL,
@@ -25,8 +25,8 @@ export function toFullUrl(resourceId) {
  * chosen by the client, and is unique only within one member's rows of one table.
  */
 function deriveResourceId(member, recordKey) {
-  const hash = createHash('sha256').update(`${member.id}/${recordKey}`).digest('hex');
-  return hash.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
+  const hexDigest = hash('sha256', `${member.id}/${recordKey}`);
+  return hexDigest.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
 }
 
 function buildQuantity(metric, value) {
@@ -54,7 +54,7 @@ function buildPanelValue(valuesByType) {
       ? { code, dataAbsentReason: UNKNOWN_VALUE_REASON }
       : { code, valueQuantity: buildQuantity(type, valuesByType[type]) };
   });
-  return { ...BLOOD_PRESSURE_PANEL, component };
+  return { component, ...BLOOD_PRESSURE_PANEL };
 }
 
 function buildReadingValue({ type, value, diastolic }) {
@@ -104,31 +104,31 @@ export function buildMedicationStatement(member, medication) {
 /** The profile's height has no date of its own, and HL7's vital signs profile requires one. */
 export function buildHeightObservation(member, exportDate) {
   return buildObservation(member, 'height', {
-    ...buildCodedValue('height_cm', member.heightCm),
     effectiveDateTime: exportDate,
     note: [{ text: 'Self-reported height on the date of this export' }],
+    ...buildCodedValue('height_cm', member.heightCm),
   });
 }
 
 export function buildReadingObservation(member, reading) {
   return buildObservation(member, `reading/${reading.id}`, {
-    ...buildReadingValue(reading),
     effectiveDateTime: reading.measuredAt,
     note: [{ text: SOURCE_LABELS[reading.source] }],
+    ...buildReadingValue(reading),
   });
 }
 
 export function buildLabObservation(member, labResult) {
   const reading = toLabReading(labResult);
   return buildObservation(member, `lab/${labResult.id}`, {
-    ...(reading ? buildCodedValue(reading.type, reading.value) : buildUncodedValue(labResult)),
     effectiveDateTime: labResult.takenAt,
+    ...(reading ? buildCodedValue(reading.type, reading.value) : buildUncodedValue(labResult)),
   });
 }
 
 export function buildStepsObservation(member, { date, value }) {
   return buildObservation(member, `steps/${date}`, {
-    ...buildCodedValue('steps', value),
     effectiveDateTime: date,
+    ...buildCodedValue('steps', value),
   });
 }
