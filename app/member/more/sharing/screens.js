@@ -1,1 +1,7 @@
-export const SHARING_SCREENS = {};
+import DataExportScreen from './DataExportScreen';
+import DoctorSummaryScreen from './DoctorSummaryScreen';
+
+export const SHARING_SCREENS = {
+  DataExport: DataExportScreen,
+  DoctorSummary: DoctorSummaryScreen,
+};
