@@ -15,7 +15,7 @@ export const SUMMARY_STYLE = html`
     body {
       color: ${LIGHT_COLORS.text};
       font:
-        12px/16px -apple-system,
+        11.5px/15px -apple-system,
         Roboto,
         Helvetica,
         Arial,
