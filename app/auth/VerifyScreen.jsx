@@ -48,13 +48,7 @@ export default function VerifyScreen({ navigation, route }) {
         )
       }
     >
-      {!isKeyboardVisible && (
-        <EmptyState
-          icon="mail-unread"
-          title="Check your e-mail"
-          message="It may be in your junk folder."
-        />
-      )}
+      {!isKeyboardVisible && <EmptyState icon="mail-unread" title="Check your e-mail" />}
       <Card>
         <Text tone="secondaryText">
           Enter the {EMAIL_CODE_LENGTH}-digit code sent to <Text isBold>{email}</Text>. It works for{' '}
@@ -63,6 +57,9 @@ export default function VerifyScreen({ navigation, route }) {
         {/* The key discards the digits and the error of the code that a resend replaced. */}
         <VerifyForm key={resendCount} email={email} />
       </Card>
+      <Text variant="secondary" isCentered>
+        Not there? Look in your junk folder.
+      </Text>
       <ResendButton
         credentials={{ code, email }}
         onResent={() => setResendCount(resendCount + 1)}

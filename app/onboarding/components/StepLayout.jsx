@@ -3,7 +3,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PROFILE_STEP_COUNT } from '../../../domain/profile';
 import Button from '../../../src/components/Button';
-import Columns from '../../../src/components/Columns';
 import Notice from '../../../src/components/Notice';
 import ProgressBar from '../../../src/components/ProgressBar';
 import Screen from '../../../src/components/Screen';
@@ -42,7 +41,9 @@ function SignOutButton() {
     }
   }
 
-  return <Button label="Sign out" variant="secondary" onPress={handlePress} />;
+  return (
+    <Button label="Sign out" variant="secondary" onPress={handlePress} style={styles.button} />
+  );
 }
 
 /** The frame of a builder step. mutation is the step's save, and other props go to Screen. */
@@ -57,9 +58,15 @@ export default function StepLayout({ step, mutation, onNext, footerNote, ...scre
       ) : (
         footerNote
       )}
-      <Columns>
+      {/* Unlike Columns, this row never stacks: a second line would crowd out the content. */}
+      <View style={styles.buttonRow}>
         {hasPreviousStep ? (
-          <Button label="Back" variant="secondary" onPress={step.openPreviousStep} />
+          <Button
+            label="Back"
+            variant="secondary"
+            onPress={step.openPreviousStep}
+            style={styles.button}
+          />
         ) : (
           <SignOutButton />
         )}
@@ -68,8 +75,9 @@ export default function StepLayout({ step, mutation, onNext, footerNote, ...scre
           isLoading={mutation.isPending}
           isDisabled={mutation.isDisabled}
           onPress={onNext}
+          style={styles.button}
         />
-      </Columns>
+      </View>
     </>
   );
 
@@ -85,4 +93,6 @@ const styles = StyleSheet.create({
     paddingTop: SPACE.lg,
     paddingBottom: SPACE.xs,
   },
+  buttonRow: { flexDirection: 'row', gap: SPACE.md },
+  button: { flex: 1 },
 });

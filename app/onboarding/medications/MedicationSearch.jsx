@@ -24,7 +24,7 @@ function ResultRow({ result, isAdded, addition }) {
 
   if (isAdded) {
     return (
-      <ListRow {...textProps} trailing={<Badge tone="success" icon="checkmark" label="Added" />} />
+      <ListRow {...textProps} detail={<Badge tone="success" icon="checkmark" label="Added" />} />
     );
   }
   return (

@@ -8,14 +8,16 @@ import { FONT_SIZE, RADIUS, SPACE } from '../../../../src/constants/layout';
 import { useColors } from '../../../../src/hooks/useColors';
 
 const LINE_HEIGHT = 26;
+const MAJOR_HEADING_TYPES = ['heading1', 'heading2'];
 
 // Without the code rules, text that is indented inside an SQL statement stays ordinary text.
 const MARKDOWN_PARSER = MarkdownIt({ html: false }).disable(['code', 'fence', 'backticks']);
 
 function renderTextGroup(node, children, [parentNode]) {
   if (parentNode.type.startsWith('heading')) {
+    const variant = MAJOR_HEADING_TYPES.includes(parentNode.type) ? 'heading' : 'subheading';
     return (
-      <Text key={node.key} variant="subheading" role="heading" style={styles.heading}>
+      <Text key={node.key} variant={variant} role="heading" style={styles.heading}>
         {children}
       </Text>
     );
@@ -52,8 +54,8 @@ function buildMarkdownStyles(colors) {
   };
   return {
     body: { gap: SPACE.md },
-    heading1: { fontSize: FONT_SIZE.heading },
-    heading2: { fontSize: FONT_SIZE.heading },
+    heading1: {},
+    heading2: {},
     heading3: {},
     heading4: {},
     heading5: {},
@@ -96,6 +98,6 @@ export default function ArticleBody({ markdown }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingTop: SPACE.sm, lineHeight: 28 },
+  heading: { paddingTop: SPACE.sm },
   paragraph: { lineHeight: LINE_HEIGHT },
 });

@@ -7,10 +7,12 @@ import Card from '../../../../src/components/Card';
 import IconTile from '../../../../src/components/IconTile';
 import Text from '../../../../src/components/Text';
 import { SPACE } from '../../../../src/constants/layout';
+import { useHasLargeText } from '../../../../src/hooks/useHasLargeText';
 import { describeReason, formatReadingTime, getArticleTopic } from '../articleDisplay';
 
 export default function ArticleCard({ article, isFeatured = false, isReasonShown = true }) {
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const { label, icon, tone } = getArticleTopic(article);
 
   return (
@@ -21,7 +23,7 @@ export default function ArticleCard({ article, isFeatured = false, isReasonShown
       {isFeatured && <ArticleCover article={article} />}
       <View style={styles.content}>
         <View style={styles.header}>
-          {!isFeatured && <IconTile icon={icon} tone={tone} />}
+          {!isFeatured && !hasLargeText && <IconTile icon={icon} tone={tone} />}
           <View style={styles.titles}>
             <Text variant={isFeatured ? 'subheading' : 'body'} isBold>
               {article.title}
