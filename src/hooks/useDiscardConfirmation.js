@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { StackActions, useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
 import { useRef } from 'react';
 
 import { useFeedback } from './useFeedback';
@@ -9,6 +9,7 @@ import { useFeedback } from './useFeedback';
  */
 export function useDiscardConfirmation(hasUnsavedChanges) {
   const navigation = useNavigation();
+  const route = useRoute();
   const { confirmAction } = useFeedback();
   const isClosingRef = useRef(false);
 
@@ -29,6 +30,15 @@ export function useDiscardConfirmation(hasUnsavedChanges) {
 
   return function closeScreen({ navigate = navigation.goBack } = {}) {
     isClosingRef.current = true;
-    navigate();
+    if (navigation.isFocused()) {
+      navigate();
+    } else {
+      // A screen that opened during the save, such as urgent help, must stay open.
+      navigation.dispatch({
+        ...StackActions.pop(),
+        source: route.key,
+        target: navigation.getState().key,
+      });
+    }
   };
 }

@@ -135,6 +135,18 @@ describe('urgent advice', () => {
     expect(screen.getByText('Very high blood pressure')).toBeOnTheScreen();
   });
 
+  test('keeps the help page open when a slow save succeeds', async () => {
+    const phone = await openForm('Glucose');
+    const releaseResponse = phone.transport.delayNextResponse('POST /biometrics');
+    await saveValue('Glucose', '3.2');
+    await pressButton('Get urgent help');
+
+    await act(async () => releaseResponse());
+    await screen.findByText('Reading saved');
+
+    expect(screen.getByText('Call emergency services now')).toBeOnTheScreen();
+  });
+
   test('opens the help page after the form has closed', async () => {
     await openForm('Glucose');
     await saveValue('Glucose', '3.2');
