@@ -66,9 +66,8 @@ async function completeAssessmentSteps(page) {
   await checkAccessibilityAndSubmit(page, 'Finish');
 }
 
-async function addReading(page, measurementName, fieldName, text) {
-  await clickControl(page, 'radio', measurementName);
-  await clickControl(page, 'button', 'Add');
+async function addReading(page, buttonName, fieldName, text) {
+  await clickControl(page, 'button', buttonName);
   await fillField(page, fieldName, text);
   await clickControl(page, 'button', 'Save');
   await expect(page.getByRole('button', { name: 'Save', exact: true })).toBeHidden();
@@ -81,10 +80,8 @@ test('a new member goes from an activation code to both scores on Home', async (
   await activateAccount(page, backend);
   await completeProfileSteps(page);
   await completeAssessmentSteps(page);
-  await clickControl(page, 'tab', 'Track');
-  await addReading(page, 'Weight', 'Weight', '80');
-  await addReading(page, 'Blood pressure', 'Top (systolic)', '135');
-  await clickControl(page, 'tab', 'Home');
+  await addReading(page, 'Add your weight', 'Weight', '80');
+  await addReading(page, 'Add your blood pressure', 'Top (systolic)', '135');
 
   await expect(page.getByRole('button', { name: 'Health score: 75' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Lifestyle score: 50' })).toBeVisible();

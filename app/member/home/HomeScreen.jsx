@@ -2,6 +2,7 @@ import moment from 'moment';
 
 import CoachCard from './components/CoachCard';
 import ExerciseCard from './components/ExerciseCard';
+import FirstReadingRows from './components/FirstReadingRows';
 import FoodCard from './components/FoodCard';
 import NextTaskCard from './components/NextTaskCard';
 import ProgressSection from './components/ProgressSection';
@@ -33,6 +34,7 @@ export default function HomeScreen() {
         {(home) => (
           <>
             <ScoresCard scores={home.scores} />
+            <FirstReadingRows scores={home.scores} />
             <Columns>
               <ExerciseCard home={home} />
               <FoodCard home={home} />

@@ -110,10 +110,11 @@ export default function BiometricFormScreen({ navigation, route }) {
             setValue('type', selectedType);
             clearErrors();
           }}
+          isScrollable
         />
       )}
       <Card>
-        <ReadingFields control={control} type={type} />
+        <ReadingFields control={control} type={type} autoFocus={!storedReading} />
       </Card>
       <Card>
         <FormInstantField control={control} name="measuredAt" />

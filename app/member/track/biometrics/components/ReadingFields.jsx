@@ -17,7 +17,7 @@ const HINTS_BY_TYPE = {
   resting_hr: 'Measure after sitting quietly for five minutes.',
 };
 
-export default function ReadingFields({ control, type }) {
+export default function ReadingFields({ control, type, autoFocus }) {
   const { field: unitsField } = useController({ control, name: 'units' });
   const { label, measure } = BIOMETRIC_DEFINITIONS[type];
   const { symbol } = getBiometricUnit(type, unitsField.value);
@@ -31,6 +31,7 @@ export default function ReadingFields({ control, type }) {
             {...fieldProps}
             name="value"
             label="Top (systolic)"
+            autoFocus={autoFocus}
             inputMode="numeric"
             validate={validateNumber}
           />
@@ -47,6 +48,7 @@ export default function ReadingFields({ control, type }) {
           {...fieldProps}
           name="value"
           label={label}
+          autoFocus={autoFocus}
           inputMode="decimal"
           validate={validateNumber}
         />
