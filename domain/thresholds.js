@@ -19,5 +19,8 @@ export const URGENT_THRESHOLDS = {
   veryHighGlucose: 16.7,
 };
 
+/** The lower bounds of the prediabetes range. The glucose bound applies to a fasting reading. */
+export const RAISED_THRESHOLDS = { hba1c_pct: SCORE_THRESHOLDS.hba1c, glucose_mmol: 5.6 };
+
 export const WEEKLY_EXERCISE_TARGET_MINUTES = 150;
 export const WEIGHT_LOSS_TARGET_RATIO = 0.05;

@@ -4,14 +4,15 @@ import { useScoresQuery } from './useScoresQuery';
 import { MIN_READING_COUNT, SCORED_BIOMETRIC_TYPES } from '../../../domain/healthScore';
 import Button from '../../../src/components/Button';
 import SeriesChartCard from '../../../src/components/chart/SeriesChartCard';
+import MemberScreen from '../../../src/components/MemberScreen';
 import QueryContent from '../../../src/components/QueryContent';
 import RowGroup from '../../../src/components/RowGroup';
-import Screen from '../../../src/components/Screen';
 import Section from '../../../src/components/Section';
 import Text from '../../../src/components/Text';
 import { useViewedMember } from '../../../src/context/ViewedMemberContext';
 import { useIsOnline } from '../../../src/hooks/useDeviceState';
 import { formatCount } from '../../../src/utils/textFormat';
+import DoctorAdviceNotice from '../track/components/DoctorAdviceNotice';
 
 function FactorSection({ title, factors }) {
   if (factors.length === 0) {
@@ -28,10 +29,10 @@ function FactorSection({ title, factors }) {
   );
 }
 
-function summarizeScore({ health, healthFactors }) {
+function summarizeScore({ health, healthFactors }, isOwner) {
   if (health === null) {
     return {
-      title: 'Add measurements',
+      title: isOwner ? 'Add measurements' : 'No score yet',
       message: `Any ${MIN_READING_COUNT} readings give a score, such as weight and blood pressure.`,
     };
   }
@@ -47,13 +48,15 @@ function summarizeScore({ health, healthFactors }) {
 }
 
 function HealthBreakdown({ scores }) {
+  const { isOwner } = useViewedMember();
   const factors = [...scores.healthFactors].sort(
     (first, second) => second.deduction - first.deduction,
   );
 
   return (
     <>
-      <ScoreSummaryCard score={scores.health} tone="primary" {...summarizeScore(scores)} />
+      <ScoreSummaryCard score={scores.health} tone="primary" {...summarizeScore(scores, isOwner)} />
+      <DoctorAdviceNotice reading={factors.find(({ id }) => id === 'hba1c').reading} />
       <FactorSection
         title="Costing points"
         factors={factors.filter((factor) => factor.deduction > 0)}
@@ -87,7 +90,7 @@ export default function HealthScoreScreen({ navigation }) {
   const isOnline = useIsOnline();
 
   return (
-    <Screen
+    <MemberScreen
       title="Health score"
       query={query}
       footer={
@@ -102,6 +105,6 @@ export default function HealthScoreScreen({ navigation }) {
       }
     >
       <QueryContent query={query}>{(scores) => <HealthBreakdown scores={scores} />}</QueryContent>
-    </Screen>
+    </MemberScreen>
   );
 }

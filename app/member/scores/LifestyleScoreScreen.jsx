@@ -11,10 +11,10 @@ import Badge from '../../../src/components/Badge';
 import Button from '../../../src/components/Button';
 import SeriesChartCard from '../../../src/components/chart/SeriesChartCard';
 import ListRow from '../../../src/components/ListRow';
+import MemberScreen from '../../../src/components/MemberScreen';
 import ProgressBar from '../../../src/components/ProgressBar';
 import QueryContent from '../../../src/components/QueryContent';
 import RowGroup from '../../../src/components/RowGroup';
-import Screen from '../../../src/components/Screen';
 import Section from '../../../src/components/Section';
 import { PILLAR_STYLES } from '../../../src/constants/pillars';
 import { useViewedMember } from '../../../src/context/ViewedMemberContext';
@@ -68,7 +68,7 @@ function LifestyleBreakdown({ scores }) {
             tone="success"
             title="Task bonus"
             subtitle={`1 point for each task done in the last 7 days, up to ${MAX_TASK_BONUS}`}
-            trailing={<Badge tone="success" label={`+${taskBonus}`} />}
+            detail={<Badge tone="success" label={`+${taskBonus}`} />}
           />
         </RowGroup>
       </Section>
@@ -91,7 +91,7 @@ export default function LifestyleScoreScreen({ navigation }) {
   const { isOwner } = useViewedMember();
 
   return (
-    <Screen
+    <MemberScreen
       title="Lifestyle score"
       query={query}
       footer={
@@ -107,6 +107,6 @@ export default function LifestyleScoreScreen({ navigation }) {
       <QueryContent query={query}>
         {(scores) => <LifestyleBreakdown scores={scores} />}
       </QueryContent>
-    </Screen>
+    </MemberScreen>
   );
 }

@@ -68,7 +68,8 @@ export default function HealthFactorRow({ factor }) {
       <ListRow
         {...rowProps}
         tone="warning"
-        trailing={<Badge tone="warning" label={`−${factor.deduction}`} />}
+        trailing={null}
+        detail={<Badge tone="warning" label={`−${factor.deduction}`} />}
         onPress={isOwner ? openArticles : undefined}
       >
         <Text variant="secondary" tone="text">
@@ -94,7 +95,8 @@ export default function HealthFactorRow({ factor }) {
     <ListRow
       {...rowProps}
       tone="secondaryText"
-      trailing={
+      trailing={null}
+      detail={
         <Text tone="primary" isBold>
           Add
         </Text>

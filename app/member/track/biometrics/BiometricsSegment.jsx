@@ -2,6 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 
 import ChipSelect from '../../../../src/components/ChipSelect';
 import PagedList from '../../../../src/components/PagedList';
+import DoctorAdviceNotice from '../components/DoctorAdviceNotice';
 import NoEntries from '../components/NoEntries';
 import BiometricChartCard from './components/BiometricChartCard';
 import ReadingRow from './components/ReadingRow';
@@ -29,6 +30,7 @@ export default function BiometricsSegment({ Layout }) {
               onChange={(biometricType) => navigation.setParams({ biometricType })}
               isScrollable
             />
+            <DoctorAdviceNotice reading={query.data?.items[0]} />
             <BiometricChartCard type={type} />
           </>
         }

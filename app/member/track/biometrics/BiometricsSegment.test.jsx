@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 
 import { launchApp, launchSignedIn, setUpFakeApi } from '../../../../dev/testing/phone';
 import { addReading, listReadingValues, postReadings } from '../../../../dev/testing/readings';
@@ -8,6 +9,7 @@ import {
   selectOption,
   selectTab,
 } from '../../../../dev/testing/userActions';
+import ChartAxes from '../../../../src/components/chart/ChartAxes';
 
 const api = setUpFakeApi();
 let member;
@@ -48,6 +50,41 @@ test('deleting a blood pressure also deletes its diastolic reading', async () =>
   await screen.findByText('No entries yet — add your first');
 
   expect(await listReadingValues(member, 'diastolic')).toEqual([]);
+});
+
+test('suggests raising an HbA1c of 6.5% with a doctor', async () => {
+  await addReading(member, 'hba1c_pct', 6.5);
+  await openTrack();
+  await selectOption('HbA1c');
+
+  expect(await screen.findByText(/worth raising with your doctor/)).toBeOnTheScreen();
+});
+
+test('renders only the first rows of 5,000 entries', async () => {
+  const reading = await addReading(member, 'weight_kg', 80);
+  const items = Array.from({ length: 5000 }, (_, index) => ({ ...reading, id: String(index) }));
+  const phone = await launchSignedIn(api, member);
+  phone.transport.stubNextResponse('GET /biometrics', 200, { items, nextCursor: null });
+
+  await selectTab('Track');
+
+  expect((await screen.findAllByText('80 kg')).length).toBeLessThan(50);
+});
+
+test('typing in a field re-renders neither the chart nor the list', async () => {
+  await addReading(member, 'weight_kg', 80);
+  await openTrack();
+  await screen.findByTestId('chart-point');
+  await pressButton('Add');
+  await screen.findByLabelText('Weight');
+  // Each render creates a new props object.
+  const chartProps = screen.UNSAFE_getByType(ChartAxes).props;
+  const listProps = screen.UNSAFE_getByType(FlatList).props;
+
+  fireEvent.changeText(screen.getByLabelText('Weight'), '79');
+
+  expect(screen.UNSAFE_getByType(ChartAxes).props).toBe(chartProps);
+  expect(screen.UNSAFE_getByType(FlatList).props).toBe(listProps);
 });
 
 test('scrolling to the end requests the next page', async () => {

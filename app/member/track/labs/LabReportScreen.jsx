@@ -6,7 +6,7 @@ import { useLabResultsQuery } from './useLabResultsQuery';
 import Card from '../../../../src/components/Card';
 import DeleteButton from '../../../../src/components/DeleteButton';
 import FormDateField from '../../../../src/components/form/FormDateField';
-import Screen from '../../../../src/components/Screen';
+import MemberScreen from '../../../../src/components/MemberScreen';
 import SubmitButton from '../../../../src/components/SubmitButton';
 import { useServices } from '../../../../src/context/ServicesContext';
 import { useViewedMember } from '../../../../src/context/ViewedMemberContext';
@@ -17,7 +17,7 @@ import { useDiscardConfirmation } from '../../../../src/hooks/useDiscardConfirma
 export default function LabReportScreen({ route }) {
   const { report } = route.params;
   const { api } = useServices();
-  const { member, memberId, isOwner } = useViewedMember();
+  const { memberId, isOwner } = useViewedMember();
   const { control, formState, handleSubmit } = useForm({
     defaultValues: { takenAt: report.takenAt },
   });
@@ -41,9 +41,8 @@ export default function LabReportScreen({ route }) {
   );
 
   return (
-    <Screen
+    <MemberScreen
       title="Lab report"
-      subtitle={isOwner ? undefined : member.displayName}
       query={query}
       headerAction={
         isOwner && (
@@ -63,6 +62,6 @@ export default function LabReportScreen({ route }) {
         </Card>
       )}
       <ReportValues query={query} takenAt={takenAt} />
-    </Screen>
+    </MemberScreen>
   );
 }

@@ -1,6 +1,6 @@
 import LabResultForm from './components/LabResultForm';
+import MemberScreen from '../../../../src/components/MemberScreen';
 import QueryContent from '../../../../src/components/QueryContent';
-import Screen from '../../../../src/components/Screen';
 import { useServices } from '../../../../src/context/ServicesContext';
 import { useViewedMember } from '../../../../src/context/ViewedMemberContext';
 import { useApiQuery } from '../../../../src/hooks/useApiQuery';
@@ -17,9 +17,9 @@ function FetchedResultForm({ labResultId }) {
 
   if (!query.data) {
     return (
-      <Screen title={EDIT_TITLE} query={query}>
+      <MemberScreen title={EDIT_TITLE} query={query}>
         <QueryContent query={query} />
-      </Screen>
+      </MemberScreen>
     );
   }
   // The key resets the form when the fetched result differs from the cached one.

@@ -4,7 +4,7 @@ import Plates from './Plates';
 import { SERVING_SIZES } from '../../../../../domain/food';
 import Card from '../../../../../src/components/Card';
 import Text from '../../../../../src/components/Text';
-import { RADIUS, SPACE } from '../../../../../src/constants/layout';
+import { MAX_FONT_SCALE, RADIUS, SPACE } from '../../../../../src/constants/layout';
 import { useServices } from '../../../../../src/context/ServicesContext';
 import { describeServing, formatServings, formatServingSize } from '../foodFormat';
 
@@ -38,7 +38,9 @@ export default function ServingsSelect({ dish, value, onChange }) {
             style={styles.option}
           >
             <Plates servings={servings} plateSize={22} />
-            <Text variant="subheading">{formatServingSize(servings)}</Text>
+            <Text variant="subheading" maxFontSizeMultiplier={MAX_FONT_SCALE.fixed}>
+              {formatServingSize(servings)}
+            </Text>
           </Card>
         ))}
       </View>

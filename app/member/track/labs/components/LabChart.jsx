@@ -9,6 +9,7 @@ import ChipSelect from '../../../../../src/components/ChipSelect';
 import { useServices } from '../../../../../src/context/ServicesContext';
 import { useViewedMember } from '../../../../../src/context/ViewedMemberContext';
 import { useApiQuery } from '../../../../../src/hooks/useApiQuery';
+import DoctorAdviceNotice from '../../components/DoctorAdviceNotice';
 
 // Blood tests are months apart, so a shorter range would usually hold one point.
 const INITIAL_DAY_COUNT = 365;
@@ -33,6 +34,12 @@ function buildChart({ test, unit, points }, allSeries, member) {
     target,
     goodDirection: target && 'down',
   };
+}
+
+function listLatestReadings(allSeries) {
+  return allSeries
+    .filter(({ test }) => findScoredTest(test))
+    .map(({ test, points }) => ({ type: findScoredTest(test).type, value: points.at(-1).value }));
 }
 
 /** Charts one of the tests that the viewed member had in the last year. */
@@ -64,6 +71,9 @@ export default function LabChart() {
         dayCount={dayCount}
         onChangeDayCount={setDayCount}
       />
+      {listLatestReadings(allSeries).map((reading) => (
+        <DoctorAdviceNotice key={reading.type} reading={reading} />
+      ))}
     </>
   );
 }

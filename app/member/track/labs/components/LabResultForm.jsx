@@ -8,8 +8,8 @@ import ChipSelect from '../../../../../src/components/ChipSelect';
 import DeleteButton from '../../../../../src/components/DeleteButton';
 import FormDateField from '../../../../../src/components/form/FormDateField';
 import ListRow from '../../../../../src/components/ListRow';
+import MemberScreen from '../../../../../src/components/MemberScreen';
 import RowGroup from '../../../../../src/components/RowGroup';
-import Screen from '../../../../../src/components/Screen';
 import Section from '../../../../../src/components/Section';
 import SubmitButton from '../../../../../src/components/SubmitButton';
 import { useViewedMember } from '../../../../../src/context/ViewedMemberContext';
@@ -62,9 +62,8 @@ export default function LabResultForm({ title, storedResult, takenAt }) {
   }
 
   return (
-    <Screen
+    <MemberScreen
       title={title}
-      subtitle={isOwner ? undefined : member.displayName}
       headerAction={
         isOwner &&
         storedResult && (
@@ -95,6 +94,6 @@ export default function LabResultForm({ title, storedResult, takenAt }) {
         <LabResultFields control={control} />
         <FormDateField control={control} name="takenAt" label="Test date" />
       </Card>
-    </Screen>
+    </MemberScreen>
   );
 }
