@@ -1,4 +1,4 @@
-import MemberScreen from './components/MemberScreen';
+import MemberScreen from '../../../src/components/MemberScreen';
 import { useDiscardConfirmation } from '../../../src/hooks/useDiscardConfirmation';
 import MessagesSegment from '../../member/coach/messages/MessagesSegment';
 import { useMessageDraft } from '../../member/coach/messages/useMessageDraft';
@@ -10,7 +10,7 @@ function ThreadLayout(props) {
 
 export default function MemberThreadScreen() {
   const draft = useMessageDraft();
-  useDiscardConfirmation(draft.text.trim() !== '');
+  useDiscardConfirmation(draft.isDirty);
 
   return (
     <MessagesSegment

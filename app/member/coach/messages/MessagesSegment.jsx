@@ -9,7 +9,8 @@ import { NO_COACH_MESSAGE } from './noCoachMessage';
 import { useMessagesQuery } from './useMessagesQuery';
 import { useReadReceipts } from './useReadReceipts';
 import Notice from '../../../../src/components/Notice';
-import { SPACE } from '../../../../src/constants/layout';
+import { MAX_FONT_SCALE, SPACE } from '../../../../src/constants/layout';
+import { MaxFontScaleContext } from '../../../../src/context/MaxFontScaleContext';
 import { useViewedMember } from '../../../../src/context/ViewedMemberContext';
 import { useHasLargeText } from '../../../../src/hooks/useHasLargeText';
 import { useIsKeyboardVisible } from '../../../../src/hooks/useIsKeyboardVisible';
@@ -38,10 +39,12 @@ export default function MessagesSegment({ Layout, draft, renderAccessory }) {
         </View>
       )}
       <Thread query={query} header={isHeaderPinned ? null : header} />
-      <View style={styles.footer}>
-        {coachId && <MessageComposer draft={draft} renderAccessory={renderAccessory} />}
-        {!coachId && hasMessages && <Notice message={NO_COACH_MESSAGE} />}
-      </View>
+      <MaxFontScaleContext value={MAX_FONT_SCALE.fixed}>
+        <View style={styles.footer}>
+          {coachId && <MessageComposer draft={draft} renderAccessory={renderAccessory} />}
+          {!coachId && hasMessages && <Notice message={NO_COACH_MESSAGE} />}
+        </View>
+      </MaxFontScaleContext>
     </Layout>
   );
 }

@@ -1,4 +1,5 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
+import { useForm } from 'react-hook-form';
 
 import { useServices } from '../../../../src/context/ServicesContext';
 import { useViewedMember } from '../../../../src/context/ViewedMemberContext';
@@ -9,25 +10,29 @@ function removeSentText(text, sentText) {
   return text.startsWith(sentText) ? text.slice(sentText.length).trimStart() : text;
 }
 
-/** The unsent text of the viewed member's thread. `mutation` sends it. */
+/**
+ * The unsent text of the viewed member's thread, which `mutation` sends. It is the field `text` of
+ * `control`, so that typing renders only the component that watches it.
+ */
 export function useMessageDraft() {
   const { api, crypto } = useServices();
   const { memberId } = useViewedMember();
-  const [text, setText] = useState('');
+  const { control, formState, getValues, setValue } = useForm({ defaultValues: { text: '' } });
   const messageIdRef = useRef(null);
 
-  function changeText(newText) {
+  function changeText(text) {
     // A send that timed out may be stored, and a resent id keeps its first text.
     messageIdRef.current = null;
-    setText(newText);
+    setValue('text', text, { shouldDirty: true });
   }
 
   async function sendText() {
+    const text = getValues('text');
     messageIdRef.current ??= crypto.generateId();
     await api.messages.sendMessage({ id: messageIdRef.current, body: text.trim() }, { memberId });
-    messageIdRef.current = null;
-    setText((currentText) => removeSentText(currentText, text));
+    changeText(removeSentText(getValues('text'), text));
   }
 
-  return { text, changeText, mutation: useApiMutation(sendText, { hasInlineError: true }) };
+  const mutation = useApiMutation(sendText, { hasInlineError: true });
+  return { control, isDirty: formState.isDirty, changeText, mutation };
 }

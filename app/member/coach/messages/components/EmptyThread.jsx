@@ -40,7 +40,7 @@ function NoMessages() {
 /** Stands in for MessageList while query has no messages, also when it is loading or has failed. */
 export default function EmptyThread({ query, header }) {
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       {header}
       <QueryContent query={query}>
         {({ coachId }) => (coachId ? <NoMessages /> : <NoCoach />)}

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import Text from '../../../../../src/components/Text';
@@ -13,7 +12,7 @@ function getSenderLabel({ senderId, memberId }, coachId) {
   return senderId === coachId ? 'Coach' : FORMER_COACH_LABEL;
 }
 
-function MessageBubble({ message, isOwn, coachId }) {
+export default function MessageBubble({ message, isOwn, coachId }) {
   const colors = useColors();
   const senderLabel = isOwn ? 'You' : getSenderLabel(message, coachId);
   const time = formatTime(message.sentAt);
@@ -45,9 +44,6 @@ function MessageBubble({ message, isOwn, coachId }) {
     </View>
   );
 }
-
-// Each keystroke in the composer renders the list again.
-export default memo(MessageBubble);
 
 const styles = StyleSheet.create({
   bubble: {

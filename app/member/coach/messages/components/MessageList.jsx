@@ -60,6 +60,7 @@ export default function MessageList({ query, header }) {
           )}
         </View>
       }
+      keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SCROLL_ANCHOR}
       contentContainerStyle={styles.content}
     />
