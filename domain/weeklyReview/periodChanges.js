@@ -3,6 +3,7 @@ import { calculateMean, roundTo } from '../numbers.js';
 export const MIN_RECORDED_DAY_COUNT = 3;
 // One different answer in a full week moves the mean by at most 2/7, which is not a trend.
 const MIN_ANSWER_MEAN_CHANGE = 0.3;
+const DAY_COUNT_METRICS = ['mealDayCount', 'checkInCount'];
 
 function calculateCountChange(count, previousCount) {
   return count === 0 && previousCount === 0 ? null : count - previousCount;
@@ -40,4 +41,11 @@ export function calculatePeriodChanges(current, previous) {
     stress: calculateAnswerChange(values.stress, previousValues.stress),
     social: calculateAnswerChange(values.social, previousValues.social),
   };
+}
+
+/** Returns review's change of metric, or null. Being one day behind is no trend until today ends. */
+export function getReportableChange({ changes, current }, metric, todayDate) {
+  const change = changes?.[metric] ?? null;
+  const isOneDayBehind = DAY_COUNT_METRICS.includes(metric) && change === -1;
+  return isOneDayBehind && current.endDate >= todayDate ? null : change;
 }

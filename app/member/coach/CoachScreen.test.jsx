@@ -7,6 +7,7 @@ import {
 } from '../../../dev/testing/coaching';
 import { launchSignedIn, setUpFakeApi } from '../../../dev/testing/phone';
 import {
+  enterText,
   pressButton,
   pressControl,
   selectOption,
@@ -78,6 +79,26 @@ test('a task opens the form for its biometricType', async () => {
   await pressControl('link', 'Add a reading');
 
   expect(await screen.findByRole('radio', { name: 'Blood pressure' })).toBeChecked();
+});
+
+test('saving the activity that a task asks for returns to the programme', async () => {
+  await launchWithProgramme('move-more', 0);
+  await pressButton(/Move more/);
+
+  await pressControl('link', 'Log activity');
+  await enterText('Exercise minutes', '20');
+  await pressButton('Save');
+
+  expect(await screen.findByRole('heading', { name: 'Move more' })).toBeOnTheScreen();
+});
+
+test('a task opens the thread', async () => {
+  await launchWithProgramme('move-more', 0);
+  await pressButton(/Move more/);
+
+  await pressControl('link', 'Message your coach');
+
+  expect(await screen.findByRole('radio', { name: 'Messages' })).toBeChecked();
 });
 
 test('ticking the next task on Home shows the one after it', async () => {

@@ -3,7 +3,6 @@ import JoinButton from './components/JoinButton';
 import LeaveButton from './components/LeaveButton';
 import ProgrammeWeeks from './components/ProgrammeWeeks';
 import ProgressCard from './components/ProgressCard';
-import SummaryCard from './components/SummaryCard';
 import { formatPillarAndLength } from './programmeText';
 import { useEnrolmentsQuery } from './useEnrolmentsQuery';
 import { useProgrammeQuery } from './useProgrammeQuery';
@@ -11,6 +10,7 @@ import { findActiveEnrolment, findCurrentEnrolment } from '../../../../domain/pr
 import Notice from '../../../../src/components/Notice';
 import QueryContent from '../../../../src/components/QueryContent';
 import Screen from '../../../../src/components/Screen';
+import SummaryCard from '../../../../src/components/SummaryCard';
 import Text from '../../../../src/components/Text';
 import { PILLAR_STYLES } from '../../../../src/constants/pillars';
 import { useViewedMember } from '../../../../src/context/ViewedMemberContext';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import FocusCard from './components/FocusCard';
+import FocusSection from './components/FocusSection';
 import MetricSections from './components/MetricSections';
 import ScoreChangeSection from './components/ScoreChangeSection';
 import WeightProgressSection from './components/WeightProgressSection';
@@ -8,9 +8,9 @@ import { formatPeriod } from './reviewText';
 import { addDays, countDaysBetween, getWeekStartDate } from '../../../../domain/dates';
 import { MIN_RECORDED_DAY_COUNT } from '../../../../domain/weeklyReview/periodChanges';
 import { DAYS_PER_WEEK } from '../../../../domain/weeklyReview/periods';
+import MemberScreen from '../../../../src/components/MemberScreen';
 import Notice from '../../../../src/components/Notice';
 import QueryContent from '../../../../src/components/QueryContent';
-import Screen from '../../../../src/components/Screen';
 import SegmentedControl from '../../../../src/components/SegmentedControl';
 import Text from '../../../../src/components/Text';
 import { useServices } from '../../../../src/context/ServicesContext';
@@ -43,7 +43,7 @@ function ReviewContent({ review, todayDate }) {
           message={`Not enough to show a trend yet. That takes something recorded on ${MIN_RECORDED_DAY_COUNT} days in each week.`}
         />
       )}
-      <FocusCard focus={review.focus} />
+      <FocusSection focus={review.focus} />
       <MetricSections review={review} />
       {review.weightProgress && <WeightProgressSection progress={review.weightProgress} />}
       <ScoreChangeSection review={review} />
@@ -65,7 +65,7 @@ export default function WeeklyReviewScreen() {
   );
 
   return (
-    <Screen
+    <MemberScreen
       title="Weekly review"
       query={query}
       toolbar={
@@ -80,6 +80,6 @@ export default function WeeklyReviewScreen() {
       <QueryContent query={query}>
         {(review) => <ReviewContent review={review} todayDate={todayDate} />}
       </QueryContent>
-    </Screen>
+    </MemberScreen>
   );
 }

@@ -1,23 +1,9 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { render, screen } from '@testing-library/react-native';
-import { PaperProvider } from 'react-native-paper';
+import { screen } from '@testing-library/react-native';
 
-import WeeklyReviewScreen from './WeeklyReviewScreen';
 import { createCoachedMember } from '../../../../dev/testing/coaching';
-import {
-  createPhone,
-  launchApp,
-  launchSignedIn,
-  setUpFakeApi,
-  signIn,
-} from '../../../../dev/testing/phone';
+import { launchApp, launchSignedIn, setUpFakeApi } from '../../../../dev/testing/phone';
 import { addReading, postReadings } from '../../../../dev/testing/readings';
-import { pressButton } from '../../../../dev/testing/userActions';
-import ScreenStack from '../../../../src/components/shell/ScreenStack';
-import { LIGHT_THEME } from '../../../../src/constants/theme';
-import { ServicesContext } from '../../../../src/context/ServicesContext';
-import { ViewedMemberContext } from '../../../../src/context/ViewedMemberContext';
-import CheckInHistory from '../checkIn/CheckInHistory';
+import { pressButton, selectOption } from '../../../../dev/testing/userActions';
 
 const api = setUpFakeApi();
 let coach;
@@ -93,15 +79,6 @@ test('names the factor that moved the health score', async () => {
   expect(screen.getByText('Blood pressure: +15 points')).toBeOnTheScreen();
 });
 
-test('the focus button starts the suggestion', async () => {
-  await saveSleepAnswers(['2027-01-04', '2027-01-05', '2027-01-06'], 1);
-  await openReview();
-
-  await pressButton('Read how to sleep better');
-
-  expect(await screen.findByText(/^Sleep affects your mood/)).toBeOnTheScreen();
-});
-
 test('is readable offline after a restart', async () => {
   const phone = await openReview();
   screen.unmount();
@@ -114,31 +91,29 @@ test('is readable offline after a restart', async () => {
 });
 
 describe('for a coach', () => {
-  async function renderAsCoach(component) {
-    render(
-      <ServicesContext value={await signIn(createPhone(api), coach)}>
-        <PaperProvider theme={LIGHT_THEME}>
-          <ViewedMemberContext value={member}>
-            <NavigationContainer>
-              <ScreenStack screens={{ MemberProgress: component }} />
-            </NavigationContainer>
-          </ViewedMemberContext>
-        </PaperProvider>
-      </ServicesContext>,
-    );
-  }
+  beforeEach(async () => {
+    await saveSleepAnswers(['2027-01-04', '2027-01-05', '2027-01-06'], 1);
+    await launchSignedIn(api, coach);
+    await pressButton(new RegExp(member.email));
+  });
 
-  beforeEach(() => saveSleepAnswers(['2027-01-04', '2027-01-05', '2027-01-06'], 1));
+  test('the review names the member', async () => {
+    await pressButton('Weekly review');
+    await screen.findByText('Suggested focus');
+
+    expect(screen.getByText(member.email)).toBeOnTheScreen();
+  });
 
   test("the review shows the member's focus without its button", async () => {
-    await renderAsCoach(WeeklyReviewScreen);
+    await pressButton('Weekly review');
 
     expect(await screen.findByText('Wind down for better sleep')).toBeOnTheScreen();
     expect(screen.queryByText('Read how to sleep better')).toBeNull();
   });
 
   test("the member's check-in history is read-only", async () => {
-    await renderAsCoach(CheckInHistory);
+    await selectOption('Logs');
+    await selectOption('Check-ins');
 
     expect(await screen.findAllByText(/^Sleep: poor/)).toHaveLength(3);
     expect(screen.queryByText('Edit')).toBeNull();

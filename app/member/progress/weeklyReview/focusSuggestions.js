@@ -1,28 +1,27 @@
 import { openTab } from '../../openTab';
 
-/** The text of each focus id. openScreen(navigation, focus) starts it. */
+/** The text of each focus id. Its button opens articleId or calls openScreen(navigation, focus). */
 export const FOCUS_SUGGESTIONS = {
   sleep: {
     icon: 'moon',
     title: 'Wind down for better sleep',
     message: 'Sleep has been hard lately. A steady bedtime routine is a good place to start.',
     buttonLabel: 'Read how to sleep better',
-    openScreen: (navigation) => navigation.navigate('Article', { articleId: 'sleeping-better' }),
+    articleId: 'sleeping-better',
   },
   stress: {
     icon: 'leaf',
     title: 'Take five minutes to breathe',
     message: 'Stress has been running high. A few minutes of slow breathing can help.',
     buttonLabel: 'Try slow breathing',
-    openScreen: (navigation) => navigation.navigate('Article', { articleId: 'slow-breathing' }),
+    articleId: 'slow-breathing',
   },
   social: {
     icon: 'people',
     title: 'Reach out to one person',
     message: 'There has been little time with others. One call or shared walk counts.',
     buttonLabel: 'See ways to connect',
-    openScreen: (navigation) =>
-      navigation.navigate('Article', { articleId: 'feeling-more-connected' }),
+    articleId: 'feeling-more-connected',
   },
   check_in: {
     icon: 'sunny',
@@ -34,7 +33,7 @@ export const FOCUS_SUGGESTIONS = {
   exercise: {
     icon: 'walk',
     title: 'Add ten active minutes a day',
-    message: 'A walk, or any movement that suits you, counts toward the weekly target.',
+    message: 'A walk, or any movement that suits you, counts towards the weekly target.',
     buttonLabel: 'Log activity',
     openScreen: (navigation) => navigation.navigate('ActivityForm'),
   },

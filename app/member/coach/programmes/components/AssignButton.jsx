@@ -41,7 +41,7 @@ export default function AssignButton({ programme }) {
     return (
       <>
         <Notice
-          tone="danger"
+          tone="warning"
           message="This member is already following a programme, and can follow only one at a time."
         />
         <RecommendButton programme={programme} />

@@ -1,7 +1,7 @@
-import SummaryCard from './SummaryCard';
 import { calculateProgress } from '../../../../../domain/programmeProgress';
 import Badge from '../../../../../src/components/Badge';
 import ProgressBar from '../../../../../src/components/ProgressBar';
+import SummaryCard from '../../../../../src/components/SummaryCard';
 import { PILLAR_STYLES } from '../../../../../src/constants/pillars';
 import { formatCount } from '../../../../../src/utils/textFormat';
 import { useScoresQuery } from '../../../scores/useScoresQuery';
@@ -30,7 +30,7 @@ export default function ProgressCard({ programme, enrolment }) {
         max={progress.taskCount}
         tone={tone}
       />
-      {taskBonus > 0 && (
+      {!isCompleted && taskBonus > 0 && (
         <Badge
           tone="success"
           icon="sparkles"

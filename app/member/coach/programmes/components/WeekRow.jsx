@@ -22,12 +22,8 @@ export default function WeekRow({ week, enrolment }) {
         }
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
-        trailing={
-          <>
-            {isStarted && progress.isComplete && <Badge tone="success" label="Done" />}
-            <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
-          </>
-        }
+        detail={isStarted && progress.isComplete && <Badge tone="success" label="Done" />}
+        trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />}
       />
       {isExpanded &&
         week.tasks.map((task) => <TaskRow key={task.id} task={task} enrolment={enrolment} />)}

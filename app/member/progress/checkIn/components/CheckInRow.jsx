@@ -23,7 +23,8 @@ export default function CheckInRow({ title, checkIn }) {
   return (
     <ListRow
       {...rowProps}
-      trailing={
+      trailing={null}
+      detail={
         <Text tone="primary" isBold>
           Edit
         </Text>

@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
 import ChangeBadge from './ChangeBadge';
+import { getReportableChange } from '../../../../../domain/weeklyReview/periodChanges';
 import ListRow from '../../../../../src/components/ListRow';
 import Text from '../../../../../src/components/Text';
 import { SPACE } from '../../../../../src/constants/layout';
+import { useTodayDate } from '../../../../../src/hooks/useDeviceState';
 
 /**
  * Shows describePeriod's text for both periods of review and, where the review claims one, the
@@ -17,7 +19,7 @@ export default function MetricRow({
   children,
   ...rowProps
 }) {
-  const change = review.changes?.[metric] ?? null;
+  const change = getReportableChange(review, metric, useTodayDate());
 
   return (
     <ListRow {...rowProps}>

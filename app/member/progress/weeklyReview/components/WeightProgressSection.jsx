@@ -9,7 +9,7 @@ import { useViewedMember } from '../../../../../src/context/ViewedMemberContext'
 import { useTodayDate } from '../../../../../src/hooks/useDeviceState';
 import { formatShortDate } from '../../../../../src/utils/dateFormat';
 
-const TITLE = `Toward ${WEIGHT_LOSS_TARGET_RATIO * 100}% weight loss`;
+const TITLE = `Towards ${WEIGHT_LOSS_TARGET_RATIO * 100}% weight loss`;
 
 function describeLoss({ lossKg, targetLossKg, isTargetReached }, unit) {
   const lossText = formatStoredValue(lossKg, unit);

@@ -1,15 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 
-import Card from '../../../../../src/components/Card';
-import IconTile from '../../../../../src/components/IconTile';
-import Text from '../../../../../src/components/Text';
-import { SPACE } from '../../../../../src/constants/layout';
+import Card from './Card';
+import IconTile from './IconTile';
+import Text from './Text';
+import { SPACE } from '../constants/layout';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 
 export default function SummaryCard({ icon, tone, title, subtitle, children }) {
+  const hasLargeText = useHasLargeText();
+
   return (
     <Card>
       <View style={styles.row}>
-        <IconTile icon={icon} tone={tone} />
+        {!hasLargeText && <IconTile icon={icon} tone={tone} />}
         <View style={styles.titles}>
           <Text isBold>{title}</Text>
           <Text variant="secondary">{subtitle}</Text>
