@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createCoachedMember } from '../../dev/testing/coaching';
 import { assignCoach } from '../../dev/testing/coachMode';
+import { uploadLabFile } from '../../dev/testing/labs';
 import { launchApp, launchSignedIn, setUpFakeApi } from '../../dev/testing/phone';
 import { postReadings } from '../../dev/testing/readings';
 import { enterText, pressButton, selectOption } from '../../dev/testing/userActions';
@@ -35,6 +36,15 @@ describe('Member List', () => {
 
     expect(await screen.findByText('Ada Byron')).toBeOnTheScreen();
     expect(screen.queryByText('Bo Diaz')).not.toBeOnTheScreen();
+  });
+
+  test('opens Labs for a member whose first reason is a lab report', async () => {
+    await uploadLabFile(await api.createMember({ coachId: coach.id, displayName: 'Cy Evans' }));
+    await launchSignedIn(api, coach);
+
+    await pressButton(/Cy Evans/);
+
+    expect(await screen.findByRole('radio', { name: 'Labs' })).toBeChecked();
   });
 
   test('says when a search finds nobody', async () => {

@@ -6,15 +6,17 @@ import Screen from '../../../src/components/Screen';
 import Section from '../../../src/components/Section';
 import SignOutRows from '../../../src/components/SignOutRows';
 import { useAccount } from '../../../src/hooks/useAccount';
+import { useHasLargeText } from '../../../src/hooks/useHasLargeText';
 
 export default function CoachAccountScreen({ navigation }) {
   const { displayName, email } = useAccount();
+  const hasLargeText = useHasLargeText();
 
   return (
     <Screen title="Your account">
       <RowGroup>
         <ListRow
-          leading={<Avatar name={displayName} size={60} />}
+          leading={!hasLargeText && <Avatar name={displayName} size={60} />}
           title={displayName}
           subtitle={email}
         />

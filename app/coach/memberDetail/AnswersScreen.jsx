@@ -1,8 +1,8 @@
-import MemberScreen from './components/MemberScreen';
 import ValueRow from './components/ValueRow';
 import { QUESTIONS_BY_KIND } from '../../../domain/assessments';
 import { MAX_ANSWER_VALUE } from '../../../domain/questions';
 import EmptyState from '../../../src/components/EmptyState';
+import MemberScreen from '../../../src/components/MemberScreen';
 import QueryContent from '../../../src/components/QueryContent';
 import RowGroup from '../../../src/components/RowGroup';
 import Text from '../../../src/components/Text';

@@ -86,13 +86,12 @@ test('a resolved alert leaves the overview', async () => {
   await waitFor(() => expect(screen.queryByText('Low glucose alert')).not.toBeOnTheScreen());
 });
 
-describe('an uploaded lab report', () => {
+describe('a lab report that awaits review', () => {
   let phone;
 
   beforeEach(async () => {
     await uploadLabFile(member);
     phone = await openMember();
-    await selectOption('Labs');
     await pressButton(/report\.pdf/);
   });
 
@@ -174,6 +173,28 @@ describe('the thread', () => {
     await pressButton('Message');
 
     expect(await screen.findByText('Previous coach')).toBeOnTheScreen();
+  });
+
+  test('asks before Back discards unsent text', async () => {
+    await openMember();
+    await pressButton('Message');
+    await enterText('Message', 'Five walks.');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+  });
+
+  test('closes without asking once the text is sent', async () => {
+    await openMember();
+    await pressButton('Message');
+    await enterText('Message', 'Five walks.');
+    await pressButton('Send');
+    await screen.findByText(/· Sent$/);
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('radio', { name: 'Overview' })).toBeChecked();
   });
 
   test('adds a saved reply to the typed text', async () => {

@@ -1,8 +1,8 @@
-import MemberScreen from './components/MemberScreen';
 import ValueRow from './components/ValueRow';
 import { CONDITION_LABELS, PILLAR_LABELS } from '../../../domain/profile';
 import EmptyState from '../../../src/components/EmptyState';
 import ListRow from '../../../src/components/ListRow';
+import MemberScreen from '../../../src/components/MemberScreen';
 import PagedList from '../../../src/components/PagedList';
 import RowGroup from '../../../src/components/RowGroup';
 import Section from '../../../src/components/Section';

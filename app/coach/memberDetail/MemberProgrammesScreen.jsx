@@ -1,4 +1,4 @@
-import MemberScreen from './components/MemberScreen';
+import MemberScreen from '../../../src/components/MemberScreen';
 import ProgrammesSegment from '../../member/coach/programmes/ProgrammesSegment';
 
 function ProgrammesLayout(props) {

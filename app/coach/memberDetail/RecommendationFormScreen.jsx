@@ -1,12 +1,12 @@
 import { useController, useForm } from 'react-hook-form';
 
-import MemberScreen from './components/MemberScreen';
 import { MAX_RECOMMENDATION_LENGTH } from '../../../domain/coachRecommendations';
 import { PILLAR_LABELS, PILLARS } from '../../../domain/profile';
 import Card from '../../../src/components/Card';
 import ChipSelect from '../../../src/components/ChipSelect';
 import Field from '../../../src/components/form/Field';
 import FormTextField from '../../../src/components/form/FormTextField';
+import MemberScreen from '../../../src/components/MemberScreen';
 import SubmitButton from '../../../src/components/SubmitButton';
 import { useServices } from '../../../src/context/ServicesContext';
 import { useViewedMember } from '../../../src/context/ViewedMemberContext';

@@ -1,8 +1,8 @@
 import moment from 'moment';
 
+import { BIOMETRIC_DEFINITIONS, formatReading } from '../../../domain/biometrics';
 import { formatShortDate, formatTime } from '../../../src/utils/dateFormat';
 import { formatCount } from '../../../src/utils/textFormat';
-import { describeReading } from '../memberText';
 
 const STYLES_BY_REASON = {
   alerts: { icon: 'alert-circle', tone: 'danger' },
@@ -19,7 +19,8 @@ function formatStartTime(instant, now) {
 
 function describeAlert({ readings: [latestReading] }, units, now) {
   const age = moment(latestReading.measuredAt).from(now, true);
-  return `${describeReading(latestReading, units)}, ${age} ago`;
+  const { label } = BIOMETRIC_DEFINITIONS[latestReading.type];
+  return `${label} ${formatReading(latestReading, units)}, ${age} ago`;
 }
 
 function listLabels(reason, member, now) {

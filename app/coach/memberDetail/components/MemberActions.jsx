@@ -1,34 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 
 import Button from '../../../../src/components/Button';
-import Columns from '../../../../src/components/Columns';
+import { SPACE } from '../../../../src/constants/layout';
 import { useIsOnline } from '../../../../src/hooks/useDeviceState';
 import { useHasLargeText } from '../../../../src/hooks/useHasLargeText';
 
-export default function MemberActions({ segment }) {
+/** Stays one row with enlarged text, because stacked buttons leave the segment too little room. */
+export default function MemberActions() {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const hasLargeText = useHasLargeText();
-  const recommendButton = (
-    <Button
-      label="Recommend"
-      variant="secondary"
-      isDisabled={!isOnline}
-      onPress={() => navigation.navigate('RecommendationForm')}
-    />
-  );
-  const messageButton = (
-    <Button label="Message" icon="chatbubble" onPress={() => navigation.navigate('MemberThread')} />
-  );
 
-  // Enlarged text stacks the buttons, and two of them would leave the segment almost no room.
-  if (hasLargeText) {
-    return segment === 'plan' ? recommendButton : messageButton;
-  }
   return (
-    <Columns>
-      {recommendButton}
-      {messageButton}
-    </Columns>
+    <View style={styles.row}>
+      <Button
+        label="Recommend"
+        variant="secondary"
+        isDisabled={!isOnline}
+        onPress={() => navigation.navigate('RecommendationForm')}
+        style={styles.button}
+      />
+      <Button
+        label="Message"
+        icon={hasLargeText ? undefined : 'chatbubble'}
+        onPress={() => navigation.navigate('MemberThread')}
+        style={styles.button}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  button: { flexGrow: 1 },
+});

@@ -1,11 +1,12 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 
 import MemberActions from './MemberActions';
+import { getMemberName } from '../../../../domain/profile';
 import Screen from '../../../../src/components/Screen';
 import SegmentedControl from '../../../../src/components/SegmentedControl';
 import { useViewedMember } from '../../../../src/context/ViewedMemberContext';
 import { useTodayDate } from '../../../../src/hooks/useDeviceState';
-import { getMemberName, summarizeProfile } from '../../memberText';
+import { summarizeProfile } from '../summarizeProfile';
 
 const SEGMENT_OPTIONS = [
   { value: 'overview', label: 'Overview' },
@@ -45,7 +46,7 @@ export default function MemberLayout({
           {toolbar}
         </>
       }
-      footer={<MemberActions segment={selectedSegment} />}
+      footer={<MemberActions />}
     >
       {children}
     </Screen>

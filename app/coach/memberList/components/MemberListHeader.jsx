@@ -12,9 +12,6 @@ import { RADIUS, SPACE } from '../../../../src/constants/layout';
 import { DARK_THEME } from '../../../../src/constants/theme';
 import { useAccount } from '../../../../src/hooks/useAccount';
 
-// The header does not scroll, so it must leave room for the list when text is enlarged.
-const MAX_FONT_SCALE = 1.4;
-
 function describeWorkload({ all, needingAttention }) {
   if (needingAttention === 0) {
     return 'Nobody is waiting for you today';
@@ -37,10 +34,10 @@ export default function MemberListHeader({ counts }) {
         style={[styles.header, { paddingTop: insets.top + SPACE.lg }]}
       >
         <View style={styles.titles}>
-          <Text variant="title" role="heading" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text variant="title" role="heading">
             Members
           </Text>
-          <Text variant="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text variant="secondary">
             {counts ? describeWorkload(counts) : 'Who needs you today'}
           </Text>
         </View>

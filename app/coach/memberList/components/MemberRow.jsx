@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getMemberName } from '../../../../domain/profile';
 import Avatar from '../../../../src/components/Avatar';
 import Badge from '../../../../src/components/Badge';
 import Card from '../../../../src/components/Card';
@@ -9,7 +10,7 @@ import Icon from '../../../../src/components/Icon';
 import Text from '../../../../src/components/Text';
 import { SPACE } from '../../../../src/constants/layout';
 import { useServices } from '../../../../src/context/ServicesContext';
-import { getMemberName } from '../../memberText';
+import { useHasLargeText } from '../../../../src/hooks/useHasLargeText';
 import { listReasonBadges } from '../reasonBadges';
 
 function Score({ label, score }) {
@@ -37,19 +38,23 @@ function Scores({ health, lifestyle }) {
 function MemberRow({ member }) {
   const navigation = useNavigation();
   const { clock } = useServices();
+  const hasLargeText = useHasLargeText();
   const name = getMemberName(member);
 
+  function openMember() {
+    navigation.navigate('CoachedMember', {
+      memberId: member.id,
+      screen: 'MemberDetail',
+      params: { segment: member.reasons[0] === 'labs' ? 'labs' : 'overview' },
+    });
+  }
+
   return (
-    <Card
-      onPress={() => navigation.navigate('CoachedMember', { memberId: member.id })}
-      style={styles.card}
-    >
+    <Card onPress={openMember} style={styles.card}>
       <View style={styles.row}>
-        <Avatar name={name} />
+        {!hasLargeText && <Avatar name={name} />}
         <View style={styles.titles}>
-          <Text isBold numberOfLines={2}>
-            {name}
-          </Text>
+          <Text isBold>{name}</Text>
           <Scores {...member.scores} />
         </View>
         <Icon name="chevron-forward" />

@@ -1,4 +1,4 @@
-import { summarizeProfile } from './memberText';
+import { summarizeProfile } from './summarizeProfile';
 
 test.each([
   [[], '56 · Male'],
