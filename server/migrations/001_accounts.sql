@@ -55,5 +55,3 @@ CREATE TABLE access_log_entries (
   sequence_number bigint GENERATED ALWAYS AS IDENTITY,
   PRIMARY KEY (member_id, local_date, coach_id, data_kind)
 );
-
-CREATE SCHEMA admin;

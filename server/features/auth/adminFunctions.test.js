@@ -57,12 +57,12 @@ describe('admin.issue_activation_codes', () => {
   });
 
   test.each([
-    ['0', 'count must be from 1 to 100000, received 0'],
-    ['100001', 'received 100001'],
-    ['NULL', 'received <NULL>'],
-    [`1, '2020-06-15'`, 'expires_at must be a finite time in the future, received 2020-06-15'],
-    [`1, 'infinity'`, 'received infinity'],
-    [`1, cohort => ' '`, 'cohort must be NULL or non-blank text, received " "'],
+    ['0', "count must be from 1 to 100000, received '0'"],
+    ['100001', "received '100001'"],
+    ['NULL', 'received NULL'],
+    [`1, '2020-06-15'`, "expires_at must be a finite time in the future, received '2020-06-15"],
+    [`1, 'infinity'`, "received 'infinity'"],
+    [`1, cohort => ' '`, "cohort must be NULL or non-blank text, received ' '"],
   ])('refuses the arguments (%s)', async (argumentList, expectedMessage) => {
     await expect(issueCodes(argumentList)).rejects.toThrow(expectedMessage);
   });
@@ -71,7 +71,7 @@ describe('admin.issue_activation_codes', () => {
     await api.createMember({ email: 'member@example.com' });
 
     await expect(issueCodes(`1, coach_email => 'member@example.com'`)).rejects.toThrow(
-      'coach_email "member@example.com" is not the address of a coach',
+      "coach_email must be the address of a coach, received 'member@example.com'",
     );
   });
 });

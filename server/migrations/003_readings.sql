@@ -26,6 +26,7 @@ CREATE TABLE biometrics (
 );
 CREATE INDEX biometrics_type_index
   ON biometrics (member_id, type, measured_at, sequence_number) INCLUDE (value, local_date, source);
+CREATE INDEX biometrics_measured_at_index ON biometrics (member_id, measured_at);
 CREATE INDEX biometrics_alert_id_index ON biometrics (alert_id) WHERE alert_id IS NOT NULL;
 
 -- Ids of readings that the member deleted. A wearable sync does not store them again.

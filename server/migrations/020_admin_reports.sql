@@ -1,3 +1,50 @@
+CREATE VIEW admin.unassigned_members AS
+SELECT
+  members.email,
+  members.display_name,
+  activation_codes.cohort,
+  members.created_at AS joined_at,
+  open_alerts.*
+FROM members
+LEFT JOIN activation_codes ON activation_codes.id = members.activation_code_id
+CROSS JOIN LATERAL (
+  SELECT
+    count(*) AS open_alert_count,
+    coalesce(array_agg(kind ORDER BY kind), '{}') AS open_alert_kinds,
+    min(alerts.created_at) AS oldest_open_alert_at
+  FROM alerts WHERE alerts.member_id = members.id AND resolved_at IS NULL
+) AS open_alerts
+WHERE members.role = 'member' AND members.coach_id IS NULL
+ORDER BY oldest_open_alert_at NULLS LAST, joined_at, members.email;
+
+COMMENT ON VIEW admin.unassigned_members IS 'Members without a coach, the oldest open alert first.';
+
+CREATE VIEW admin.coach_workload AS
+SELECT
+  coach.email,
+  coach.display_name,
+  (SELECT count(*) FROM members WHERE members.coach_id = coach.id) AS member_count,
+  (SELECT count(*) FROM activation_codes
+   WHERE activation_codes.coach_id = coach.id AND status = 'issued' AND expires_at > now()
+  ) AS unused_code_count,
+  (SELECT count(*) FROM alerts JOIN members ON members.id = alerts.member_id
+   WHERE members.coach_id = coach.id AND resolved_at IS NULL
+  ) AS open_alert_count,
+  (SELECT count(*) FROM lab_results JOIN members ON members.id = lab_results.member_id
+   WHERE members.coach_id = coach.id AND status = 'uploaded'
+  ) AS unreviewed_lab_count,
+  unread_messages.*
+FROM members AS coach
+CROSS JOIN LATERAL (
+  SELECT count(*) AS unread_message_count, min(sent_at) AS oldest_unread_message_at
+  FROM messages JOIN members ON members.id = messages.member_id
+  WHERE members.coach_id = coach.id AND sender_id = member_id AND read_at IS NULL
+) AS unread_messages
+WHERE coach.role = 'coach'
+ORDER BY member_count DESC, coach.email;
+
+COMMENT ON VIEW admin.coach_workload IS 'The members of each coach, and the work that is pending.';
+
 -- From the CDC's 2021 diabetes prevention standard.
 CREATE VIEW admin_internal.outcome_thresholds AS
 SELECT
@@ -101,3 +148,35 @@ FROM results, admin_internal.outcome_thresholds AS thresholds;
 
 COMMENT ON VIEW admin.member_outcomes IS
   'The changes of each member from baseline. A change is NULL without a follow-up reading.';
+
+CREATE VIEW admin.cohort_outcomes AS
+WITH cohorts AS (
+  SELECT cohort, count(activation_codes.id) AS issued_code_count
+  -- FULL JOIN gives the NULL cohort a row when its only members have no activation code.
+  FROM activation_codes
+  FULL JOIN (SELECT DISTINCT activation_code_id FROM members WHERE role = 'member') AS member_codes
+    ON activation_code_id = activation_codes.id
+  GROUP BY cohort
+)
+SELECT
+  cohorts.cohort,
+  issued_code_count,
+  count(email) AS activated_count,
+  count(*) FILTER (WHERE is_active_in_30_days) AS active_in_30_days_count,
+  count(weight_change_percent) AS weight_follow_up_count,
+  round(avg(weight_change_percent), 1) AS mean_weight_change_percent,
+  round(avg(weekly_minutes)) AS mean_weekly_minutes,
+  count(hba1c_change) AS hba1c_follow_up_count,
+  round(avg(hba1c_change), 2) AS mean_hba1c_change,
+  count(systolic_change) AS blood_pressure_follow_up_count,
+  round(avg(systolic_change), 1) AS mean_systolic_change,
+  round(avg(diastolic_change), 1) AS mean_diastolic_change,
+  count(*) FILTER (WHERE meets_outcome) AS outcome_met_count,
+  round(avg(meets_outcome::integer) * 100, 1) AS outcome_met_percent
+FROM cohorts
+LEFT JOIN admin.member_outcomes ON member_outcomes.cohort IS NOT DISTINCT FROM cohorts.cohort
+GROUP BY cohorts.cohort, issued_code_count
+ORDER BY cohorts.cohort;
+
+COMMENT ON VIEW admin.cohort_outcomes IS
+  'Outcomes by cohort. outcome_met_percent counts members without a follow-up in its denominator.';

@@ -27,6 +27,8 @@ CREATE TABLE lab_results (
 );
 CREATE INDEX lab_results_taken_at_index ON lab_results (member_id, taken_at, sequence_number);
 CREATE INDEX lab_results_uploaded_index ON lab_results (member_id) WHERE status = 'uploaded';
+CREATE INDEX lab_results_from_member_index
+  ON lab_results (member_id, created_at) WHERE entered_by = 'member';
 
 ALTER TABLE biometrics
   ADD FOREIGN KEY (member_id, lab_result_id) REFERENCES lab_results ON DELETE CASCADE;
