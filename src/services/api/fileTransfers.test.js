@@ -1,3 +1,4 @@
+import { createExportApi } from './exportApi';
 import { createLabApi } from './labApi';
 
 const FILE = { fileName: 'report.pdf', formDataPart: new Blob(['%PDF-1.7']) };
@@ -6,14 +7,15 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 describe.each([
-  ['an upload', 'onUploadProgress', (labApi) => labApi.uploadFile({ file: FILE })],
-  ['a download', 'onDownloadProgress', (labApi) => labApi.downloadFile('id')],
+  ['an upload', 'onUploadProgress', (client) => createLabApi(client).uploadFile({ file: FILE })],
+  ['a download', 'onDownloadProgress', (client) => createLabApi(client).downloadFile('id')],
+  ['an export', 'onDownloadProgress', (client) => createExportApi(client).downloadExport('json')],
 ])('%s', (description, progressHandlerName, startTransfer) => {
   let config;
 
   beforeEach(() => {
     const sendRequest = jest.fn(() => new Promise(() => {}));
-    startTransfer(createLabApi({ sendRequest }));
+    startTransfer({ sendRequest });
     [config] = sendRequest.mock.lastCall;
   });
 
