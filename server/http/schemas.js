@@ -1,4 +1,5 @@
 import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, MAX_SEARCH_TEXT_LENGTH } from '../../domain/lists.js';
+import { SERIES_DAY_COUNTS } from '../../domain/series.js';
 
 export const uuidSchema = { type: 'string', format: 'uuid' };
 export const dateSchema = { type: 'string', format: 'date' };
@@ -19,15 +20,30 @@ export const memberIdQueryProperties = {
   memberId: { ...uuidSchema, description: 'Required from a coach: an assigned member.' },
 };
 
-export const pageQueryProperties = {
-  cursor: { type: 'string', maxLength: 200, description: 'nextCursor of the previous page.' },
-  limit: { type: 'integer', minimum: 1, maximum: MAX_PAGE_SIZE, default: DEFAULT_PAGE_SIZE },
+const cursorSchema = {
+  type: 'string',
+  maxLength: 200,
+  description: 'nextCursor of the previous page.',
 };
+const limitSchema = buildRangeSchema('integer', { min: 1, max: MAX_PAGE_SIZE });
+
+export const pageQueryProperties = {
+  cursor: cursorSchema,
+  limit: { ...limitSchema, default: DEFAULT_PAGE_SIZE },
+};
+
+/** For slicePage, which returns the whole list unless it is given a limit. */
+export const shortListQueryProperties = { cursor: cursorSchema, limit: limitSchema };
+export const shortListQuerySchema = buildObjectSchema(shortListQueryProperties);
 
 export const memberQuerySchema = buildObjectSchema(memberIdQueryProperties);
 export const memberPageQuerySchema = buildObjectSchema({
   ...memberIdQueryProperties,
   ...pageQueryProperties,
+});
+export const memberPeriodQuerySchema = buildObjectSchema({
+  ...memberIdQueryProperties,
+  dayCount: { type: 'integer', enum: SERIES_DAY_COUNTS, default: SERIES_DAY_COUNTS[0] },
 });
 
 export function buildObjectSchema(properties, required = []) {
@@ -40,4 +56,8 @@ export function buildTextSchema(maxLength) {
 
 export function buildEnumSchema(values) {
   return { type: 'string', enum: values };
+}
+
+export function buildRangeSchema(type, { min, max }) {
+  return { type, minimum: min, maximum: max };
 }

@@ -11,6 +11,7 @@ import { CONVERTIBLE_MEASURES, UNITS_BY_MEASURE } from '../../../domain/units.js
 import {
   buildEnumSchema,
   buildObjectSchema,
+  buildRangeSchema,
   buildTextSchema,
   dateSchema,
 } from '../../http/schemas.js';
@@ -28,7 +29,7 @@ const profileChangesSchema = buildObjectSchema({
   displayName: { ...buildTextSchema(MAX_DISPLAY_NAME_LENGTH), nullable: true },
   birthDate: dateSchema,
   sex: buildEnumSchema(SEXES),
-  heightCm: { type: 'number', minimum: HEIGHT_LIMITS_CM.min, maximum: HEIGHT_LIMITS_CM.max },
+  heightCm: buildRangeSchema('number', HEIGHT_LIMITS_CM),
   smoker: { type: 'boolean' },
   conditions: { type: 'array', items: buildEnumSchema(CONDITIONS), uniqueItems: true },
   goals: { type: 'array', items: buildEnumSchema(PILLARS), uniqueItems: true, minItems: 1 },
@@ -38,7 +39,7 @@ const profileChangesSchema = buildObjectSchema({
   messageEmailsEnabled: { type: 'boolean' },
 });
 
-export function registerProfileRoutes(server, dependencies) {
+export function registerProfileRoutes(server, { repositories }) {
   server.get('/me', {
     config: { accessPolicy: 'account' },
     schema: { summary: 'Get the signed-in account', description: 'Returns the Member.' },
@@ -49,9 +50,10 @@ export function registerProfileRoutes(server, dependencies) {
     config: { accessPolicy: 'account' },
     schema: {
       summary: 'Update profile fields',
-      description: 'Returns the Member. `units` is merged with the stored choices.',
+      description:
+        'Returns the Member. `units` is merged with the stored choices, and `profileStep` never decreases.',
       body: profileChangesSchema,
     },
-    handler: (request) => updateProfile(dependencies, request, request.body),
+    handler: (request) => updateProfile(repositories, request, request.body),
   });
 }

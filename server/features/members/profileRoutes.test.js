@@ -18,6 +18,12 @@ describe.each(API_BACKENDS)('PATCH /me on %s', (backend) => {
     expect((await member.patch('/me', { displayName: ' Sam ' })).body.displayName).toBe('Sam');
   });
 
+  test('keeps a completed profile complete when it is sent an earlier profileStep', async () => {
+    const response = await member.patch('/me', { smoker: true, profileStep: 2 });
+
+    expect(response.body).toMatchObject({ smoker: true, profileStep: 6 });
+  });
+
   test('merges units with the stored choices', async () => {
     await member.patch('/me', { units: { weight: 'lb' } });
 

@@ -14,7 +14,7 @@ function assertAllowedBirthDate(birthDate, todayDate) {
   }
 }
 
-export async function updateProfile({ repositories }, { member, now }, changes) {
+export async function updateProfile(repositories, { member, now }, changes) {
   if (changes.birthDate) {
     assertAllowedBirthDate(
       changes.birthDate,
@@ -27,6 +27,8 @@ export async function updateProfile({ repositories }, { member, now }, changes) 
     const updatedMember = await transaction.members.updateProfile(member.id, {
       ...profile,
       displayName: profile.displayName?.trim() ?? null,
+      // A second phone can save an earlier step after the first has completed later ones.
+      profileStep: Math.max(storedMember.profileStep, profile.profileStep),
       units: { ...storedMember.units, ...changes.units },
     });
     if (SCORED_FIELDS.some((field) => updatedMember[field] !== storedMember[field])) {
