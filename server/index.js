@@ -11,6 +11,11 @@ await runCommand(async () => {
     server.log.fatal({ err: error }, 'uncaught exception');
     process.exit(1);
   });
+  // Building the index of a full catalogue blocks the process, so it precedes the first request.
+  // If the database is unavailable, the server still starts and the first search builds the index.
+  await server.loadMedicationIndex().catch((error) => {
+    server.log.warn({ err: error }, 'medication index not loaded');
+  });
   await server.listen({ host: settings.host, port: settings.port });
 
   for (const signal of ['SIGINT', 'SIGTERM']) {

@@ -14,9 +14,9 @@ import {
 
 const rxcuiSchema = { type: 'string', pattern: RXCUI_PATTERN.source };
 
-export function registerMedicationRoutes(server, dependencies) {
-  const { repositories } = dependencies;
+export function registerMedicationRoutes(server, { repositories, clock }) {
   const indexCache = createMedicationIndexCache(repositories.medications);
+  server.decorate('loadMedicationIndex', () => indexCache.getIndex(clock.now()));
 
   server.get('/meds/search', {
     config: { accessPolicy: 'account' },
@@ -51,15 +51,15 @@ export function registerMedicationRoutes(server, dependencies) {
       description: 'Returns the Medication. An rxcui that the member already has adds nothing.',
       body: buildObjectSchema({ id: uuidSchema, rxcui: rxcuiSchema }, ['rxcui']),
     },
-    handler: (request) => addMedication(dependencies, request, request.body),
+    handler: (request) => addMedication(repositories, request, request.body),
   });
 
   server.delete('/medications/:id', {
     config: { accessPolicy: 'member' },
     schema: { summary: 'Delete a medication', description: 'Returns 204.', params: idParamsSchema },
     async handler({ member, params }, reply) {
-      const isDeleted = await repositories.medications.deleteMedication(member.id, params.id);
-      if (!isDeleted) {
+      const wasDeleted = await repositories.medications.deleteMedication(member.id, params.id);
+      if (!wasDeleted) {
         throw new NotFoundError(`Medication id ${params.id} does not exist`);
       }
       return reply.code(204).send();

@@ -3,7 +3,7 @@ import { resolveRecordId } from '../../http/recordIds.js';
 import { runInMemberTransaction } from '../members/memberTransaction.js';
 
 /** Returns the stored medication unchanged when the member already has rxcui. */
-export function addMedication({ repositories }, { member, now }, { id, rxcui }) {
+export function addMedication(repositories, { member, now }, { id, rxcui }) {
   return runInMemberTransaction(repositories, member.id, async (transaction) => {
     const storedMedication = await transaction.medications.findMedicationByRxcui(member.id, rxcui);
     if (storedMedication) {
