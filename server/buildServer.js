@@ -5,6 +5,7 @@ import { registerRoutes } from './features/registerRoutes.js';
 import { registerAccessControl } from './http/accessControl.js';
 import { registerErrorHandlers, sendError, sendParserError } from './http/errorHandlers.js';
 import { registerGracefulShutdown } from './http/gracefulShutdown.js';
+import { registerJsonBodyParser } from './http/jsonBodies.js';
 import { LOG_FILTER_OPTIONS, registerRequestLogging } from './http/logging.js';
 import { registerRateLimit } from './http/rateLimit.js';
 import { registerValidation } from './http/validation.js';
@@ -45,6 +46,7 @@ export async function buildServer({
     reply.header('cache-control', 'no-store');
   });
   registerRequestLogging(server);
+  registerJsonBodyParser(server);
   registerValidation(server);
   registerErrorHandlers(server);
   registerGracefulShutdown(server);

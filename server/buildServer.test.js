@@ -38,6 +38,27 @@ test('malformed JSON gets validation_failed', async () => {
   expect(response).toMatchObject({ status: 400, body: { code: 'validation_failed' } });
 });
 
+test.each([
+  ['POST', '/auth/sign-out', 204],
+  ['POST', '/messages/read', 204],
+  ['DELETE', '/me', 204],
+  ['POST', '/biometrics', 400],
+])('%s %s with a JSON content type and no body gets %d', async (method, url, expectedStatus) => {
+  const member = await api.createMember();
+
+  const response = await member.sendRequest(method, url, undefined, {
+    headers: { 'content-type': 'application/json' },
+  });
+
+  expect(response.status).toBe(expectedStatus);
+});
+
+test("a member's own memberId is accepted in upper case", async () => {
+  const member = await api.createMember();
+
+  expect((await member.get(`/scores?memberId=${member.id.toUpperCase()}`)).status).toBe(200);
+});
+
 test('responses forbid HTTP caching', async () => {
   const member = await api.createMember();
 

@@ -39,11 +39,14 @@ export function getBearerToken(request) {
 async function resolveMember(request, repositories) {
   const { account } = request;
   const memberId = request.params.memberId ?? request.query.memberId;
-  if (account.role === 'member' && (memberId === undefined || memberId === account.id)) {
+  if (account.role === 'member' && memberId === undefined) {
     return account;
   }
   if (!isUuid(memberId)) {
     throw new ValidationError(`memberId must be a UUID, received ${JSON.stringify(memberId)}`);
+  }
+  if (account.role === 'member' && memberId.toLowerCase() === account.id) {
+    return account;
   }
   const member = await repositories.members.findMember(memberId);
   if (member?.coachId !== account.id) {

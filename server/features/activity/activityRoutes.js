@@ -9,21 +9,18 @@ import { loadPage } from '../../http/pagination.js';
 import {
   buildEnumSchema,
   buildObjectSchema,
+  buildRangeSchema,
   dateSchema,
   idParamsSchema,
   memberIdQueryProperties,
   pageQueryProperties,
 } from '../../http/schemas.js';
 
-function buildTotalSchema({ min, max }) {
-  return { type: 'integer', minimum: min, maximum: max };
-}
-
 const daySchema = buildObjectSchema(
   {
     date: dateSchema,
-    exerciseMinutes: buildTotalSchema(ACTIVITY_LIMITS.exerciseMinutes),
-    steps: buildTotalSchema(ACTIVITY_LIMITS.steps),
+    exerciseMinutes: buildRangeSchema('integer', ACTIVITY_LIMITS.exerciseMinutes),
+    steps: buildRangeSchema('integer', ACTIVITY_LIMITS.steps),
   },
   ['date'],
 );

@@ -1,18 +1,25 @@
 import { resolveAlert, toAlert } from './alertService.js';
 import { MAX_ALERT_READING_COUNT } from '../../../domain/alerts.js';
-import { idParamsSchema, memberQuerySchema } from '../../http/schemas.js';
+import { slicePage } from '../../http/pagination.js';
+import {
+  buildObjectSchema,
+  idParamsSchema,
+  memberIdQueryProperties,
+  memberQuerySchema,
+  shortListQueryProperties,
+} from '../../http/schemas.js';
 
 export function registerAlertRoutes(server, { repositories }) {
   server.get('/alerts', {
     config: { accessPolicy: 'assignedCoach', dataKind: 'alerts' },
     schema: {
       summary: "List a member's open alerts",
-      description: `Returns one page with at most one Alert of each kind. \`readings\` holds its latest ${MAX_ALERT_READING_COUNT}.`,
-      querystring: memberQuerySchema,
+      description: `Returns a page with at most one Alert of each kind. \`readings\` holds its latest ${MAX_ALERT_READING_COUNT}.`,
+      querystring: buildObjectSchema({ ...memberIdQueryProperties, ...shortListQueryProperties }),
     },
-    async handler({ member }) {
+    async handler({ member, query }) {
       const rows = await repositories.alerts.listOpenAlerts(member.id);
-      return { items: rows.map(toAlert), nextCursor: null };
+      return slicePage(query, rows.map(toAlert));
     },
   });
 

@@ -1,11 +1,13 @@
 import { getArticle, listArticles } from './articleService.js';
 import { SCORE_FACTORS } from '../../../domain/articles.js';
 import { CONDITIONS, PILLARS } from '../../../domain/profile.js';
+import { slicePage } from '../../http/pagination.js';
 import {
   buildEnumSchema,
   buildObjectSchema,
   contentIdParamsSchema,
   searchTextSchema,
+  shortListQueryProperties,
 } from '../../http/schemas.js';
 
 export function registerArticleRoutes(server, { repositories }) {
@@ -14,18 +16,17 @@ export function registerArticleRoutes(server, { repositories }) {
     schema: {
       summary: 'List the published articles',
       description:
-        'Returns one page with every matching `{ id, title, summary, pillar, conditions, scoreFactors, isAboutWeightLoss, publishedAt, readingMinutes, reason }`, most relevant to the account first. `reason` is null or `{ kind, value }`, where `kind` is `condition`, `scoreFactor` or `goal`. Each word of `q` must occur in the title, summary or body; title matches come first. `scoreFactor` omits articles on weight loss or smoking that do not apply to the account; in pregnancy, `bmi` and `waist` list the pregnancy articles.',
+        'Returns a page of matching `{ id, title, summary, pillar, conditions, scoreFactors, isAboutWeightLoss, publishedAt, readingMinutes, reason }`, most relevant to the account first. `reason` is null or `{ kind, value }`, where `kind` is `condition`, `scoreFactor` or `goal`. Each word of `q` must occur in the title, summary or body; title matches come first. `scoreFactor` omits articles on weight loss or smoking that do not apply to the account; in pregnancy, `bmi` and `waist` list the pregnancy articles.',
       querystring: buildObjectSchema({
+        ...shortListQueryProperties,
         pillar: buildEnumSchema(PILLARS),
         condition: buildEnumSchema(CONDITIONS),
         scoreFactor: buildEnumSchema(SCORE_FACTORS),
         q: searchTextSchema,
       }),
     },
-    handler: async ({ member, query, now }) => ({
-      items: await listArticles(repositories, member, query, now),
-      nextCursor: null,
-    }),
+    handler: async ({ member, query, now }) =>
+      slicePage(query, await listArticles(repositories, member, query, now)),
   });
 
   server.get('/articles/:id', {

@@ -29,9 +29,7 @@ const responseSchema = {
   allOf: ASSESSMENT_KINDS.map(buildAnswersCondition),
 };
 
-export function registerAssessmentRoutes(server, dependencies) {
-  const { repositories } = dependencies;
-
+export function registerAssessmentRoutes(server, { repositories }) {
   server.get('/assessments/questions', {
     config: { accessPolicy: 'account' },
     schema: {
@@ -70,6 +68,6 @@ export function registerAssessmentRoutes(server, dependencies) {
         'Returns the AssessmentResponse. Nutrition answers replace the open system recommendations; lifestyle answers set the lifestyle score.',
       body: responseSchema,
     },
-    handler: (request) => saveResponse(dependencies, request, request.body),
+    handler: (request) => saveResponse(repositories, request, request.body),
   });
 }

@@ -26,7 +26,7 @@ async function updateSystemRecommendations(transaction, { memberId, answers, com
   await transaction.assessments.insertSystemRecommendations(memberId, newRecommendations);
 }
 
-export function saveResponse({ repositories }, { member, now }, { id, kind, answers }) {
+export function saveResponse(repositories, { member, now }, { id, kind, answers }) {
   return runInMemberTransaction(repositories, member.id, async (transaction) => {
     const response = await transaction.assessments.saveResponse(member.id, {
       id: resolveRecordId(id),

@@ -40,6 +40,8 @@ function parseEmail(text) {
 }
 
 export function registerAuthRoutes(server, dependencies) {
+  const { repositories } = dependencies;
+
   server.post('/auth/activate', {
     config: { accessPolicy: 'public' },
     schema: {
@@ -82,7 +84,7 @@ export function registerAuthRoutes(server, dependencies) {
       body: buildObjectSchema({ email: emailSchema, otp: otpSchema }, ['email', 'otp']),
     },
     handler: (request) =>
-      verifyEmailCode(dependencies, describeAttempt(request), {
+      verifyEmailCode(repositories, describeAttempt(request), {
         email: parseEmail(request.body.email),
         otp: request.body.otp,
       }),

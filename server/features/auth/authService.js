@@ -71,7 +71,7 @@ async function activateAccount(transaction, { email, activationCodeId }, now) {
   return account;
 }
 
-export function verifyEmailCode({ repositories }, attempt, { email, otp }) {
+export function verifyEmailCode(repositories, attempt, { email, otp }) {
   const { now } = attempt;
   return runAuthAttempt(repositories, attempt, async (transaction) => {
     const { activationCodeId } = await consumeEmailCode(transaction, { email, otp }, now);

@@ -76,7 +76,7 @@ export function registerBiometricRoutes(server, dependencies) {
     config: { accessPolicy: 'member' },
     schema: { summary: 'Delete a reading', description: 'Returns 204.', params: idParamsSchema },
     async handler(request, reply) {
-      await deleteReading(dependencies, request, request.params.id);
+      await deleteReading(repositories, request, request.params.id);
       return reply.code(204).send();
     },
   });

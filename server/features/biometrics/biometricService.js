@@ -68,7 +68,7 @@ export async function updateReading({ repositories, noticeSender }, { member, no
   return readings[0];
 }
 
-export function deleteReading({ repositories }, { member, now }, id) {
+export function deleteReading(repositories, { member, now }, id) {
   return runInMemberTransaction(repositories, member.id, async (transaction) => {
     await getEditableReading(transaction, member.id, id);
     await transaction.biometrics.deleteReading(member.id, id);

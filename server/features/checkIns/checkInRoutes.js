@@ -1,13 +1,15 @@
 import { CHECK_IN_ANSWER_LIMITS } from '../../../domain/checkIns.js';
 import { addDays, isFutureDate } from '../../../domain/dates.js';
-import { SERIES_DAY_COUNTS } from '../../../domain/series.js';
 import { NotFoundError, ValidationError } from '../../errors.js';
-import { buildObjectSchema, dateSchema, memberIdQueryProperties } from '../../http/schemas.js';
+import {
+  buildObjectSchema,
+  buildRangeSchema,
+  dateSchema,
+  memberPeriodQuerySchema,
+} from '../../http/schemas.js';
 
 const answerSchema = {
-  type: 'integer',
-  minimum: CHECK_IN_ANSWER_LIMITS.min,
-  maximum: CHECK_IN_ANSWER_LIMITS.max,
+  ...buildRangeSchema('integer', CHECK_IN_ANSWER_LIMITS),
   description: 'Higher is healthier: better sleep, less stress, more time with other people.',
 };
 
@@ -22,10 +24,7 @@ export function registerCheckInRoutes(server, { repositories }) {
     schema: {
       summary: 'List the daily check-ins of the last dayCount days, through today',
       description: 'Returns `{ items: [{ localDate, sleep, stress, social }] }`, oldest first.',
-      querystring: buildObjectSchema({
-        ...memberIdQueryProperties,
-        dayCount: { type: 'integer', enum: SERIES_DAY_COUNTS, default: SERIES_DAY_COUNTS[0] },
-      }),
+      querystring: memberPeriodQuerySchema,
     },
     async handler({ member, localDate, query }) {
       const items = await repositories.checkIns.listCheckIns(member.id, {

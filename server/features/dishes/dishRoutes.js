@@ -4,28 +4,26 @@ import {
   MAX_DISH_NAME_LENGTH,
   MAX_PRIVATE_DISH_COUNT,
 } from '../../../domain/food.js';
-import { loadPage } from '../../http/pagination.js';
+import { loadPage, slicePage } from '../../http/pagination.js';
 import {
   buildObjectSchema,
+  buildRangeSchema,
   buildTextSchema,
   idParamsSchema,
   pageQueryProperties,
+  shortListQuerySchema,
   uuidSchema,
 } from '../../http/schemas.js';
 
-function buildFigureSchema({ limits }) {
-  return { type: 'number', minimum: limits.min, maximum: limits.max };
-}
-
 function buildOptionalFigureSchema(figure) {
-  return { ...buildFigureSchema(figure), nullable: true, default: null };
+  return { ...buildRangeSchema('number', figure.limits), nullable: true, default: null };
 }
 
 const privateDishSchema = buildObjectSchema(
   {
     id: uuidSchema,
     name: buildTextSchema(MAX_DISH_NAME_LENGTH),
-    kcalPerServing: buildFigureSchema(DISH_FIGURES.kcalPerServing),
+    kcalPerServing: buildRangeSchema('number', DISH_FIGURES.kcalPerServing.limits),
     servingGrams: buildOptionalFigureSchema(DISH_FIGURES.servingGrams),
     proteinGrams: buildOptionalFigureSchema(DISH_FIGURES.proteinGrams),
     carbohydrateGrams: buildOptionalFigureSchema(DISH_FIGURES.carbohydrateGrams),
@@ -41,12 +39,10 @@ export function registerDishRoutes(server, { repositories }) {
     schema: {
       summary: 'List cuisine cards',
       description:
-        'Returns every published CuisineCard with its `dishes`, in one page. Figures are for one serving.',
+        'Returns a page of published CuisineCards with their `dishes`. Figures are for one serving.',
+      querystring: shortListQuerySchema,
     },
-    handler: async () => ({
-      items: await repositories.dishes.listCuisineCards(),
-      nextCursor: null,
-    }),
+    handler: async ({ query }) => slicePage(query, await repositories.dishes.listCuisineCards()),
   });
 
   server.get('/private-dishes', {

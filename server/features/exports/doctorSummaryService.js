@@ -70,7 +70,7 @@ async function getActivity(repositories, request) {
 }
 
 /** The queries run in sequence, so that one summary never takes the whole connection pool. */
-export async function getDoctorSummary({ repositories }, request) {
+export async function getDoctorSummary(repositories, request) {
   const { member, localDate } = request;
   return {
     date: localDate,

@@ -3,9 +3,8 @@ import { Readable } from 'node:stream';
 import { getDoctorSummary } from './doctorSummaryService.js';
 import { generateFhirExport } from './fhir/fhirExport.js';
 import { generateJsonExport } from './jsonExport.js';
-import { MINUTE_MS } from '../../../domain/dates.js';
 import { buildEnumSchema, buildObjectSchema } from '../../http/schemas.js';
-import { createTransferLimiter } from '../labs/transferLimiter.js';
+import { createTransferLimiter } from '../../http/transferLimiter.js';
 
 const EXPORTERS_BY_FORMAT = {
   json: { mimeType: 'application/json', generateText: generateJsonExport },
@@ -13,14 +12,9 @@ const EXPORTERS_BY_FORMAT = {
 };
 
 // Per instance.
-const EXPORT_LIMITS = {
-  slotCount: 4,
-  slotCountPerAccount: 1,
-  inactivityTimeoutMs: 15_000,
-  maxDurationMs: 10 * MINUTE_MS,
-};
+const EXPORT_LIMITS = { slotCount: 4, slotCountPerAccount: 1 };
 
-export function registerExportRoutes(server, dependencies) {
+export function registerExportRoutes(server, { repositories }) {
   server.get('/me/export', {
     config: { accessPolicy: 'member' },
     schema: {
@@ -34,7 +28,7 @@ export function registerExportRoutes(server, dependencies) {
     preHandler: createTransferLimiter(EXPORT_LIMITS),
     handler(request, reply) {
       const { mimeType, generateText } = EXPORTERS_BY_FORMAT[request.query.format];
-      const stream = Readable.from(generateText(dependencies, request));
+      const stream = Readable.from(generateText(repositories, request));
       return reply.type(`${mimeType}; charset=utf-8`).send(stream);
     },
   });
@@ -46,6 +40,6 @@ export function registerExportRoutes(server, dependencies) {
       description:
         'Returns `{ date, medicationNames, latestReadings, bloodPressureMean, trends, labTests, activity }`, with readings in their stored units. `medicationCount`, `labValueCount` and `labFileCount` also count the records that the summary omits.',
     },
-    handler: (request) => getDoctorSummary(dependencies, request),
+    handler: (request) => getDoctorSummary(repositories, request),
   });
 }

@@ -11,7 +11,7 @@ async function* readTablePages(repositories, memberId, table) {
 }
 
 /** Yields the text of { exportedAt, member } with one list for each of EXPORTED_TABLES. */
-export async function* generateJsonExport({ repositories }, { member, now }) {
+export async function* generateJsonExport(repositories, { member, now }) {
   yield `{"exportedAt":${JSON.stringify(now)},\n"member":${JSON.stringify(member)}`;
   for (const [listName, table] of Object.entries(EXPORTED_TABLES)) {
     yield `,\n"${listName}":`;

@@ -1,13 +1,15 @@
 import { deleteEntry, saveEntry, updateEntry } from './foodEntryService.js';
 import { MEALS, SERVINGS_LIMITS } from '../../../domain/food.js';
-import { loadPage } from '../../http/pagination.js';
+import { loadPage, slicePage } from '../../http/pagination.js';
 import {
   buildEnumSchema,
   buildObjectSchema,
+  buildRangeSchema,
   contentIdSchema,
   idParamsSchema,
   instantSchema,
   memberPageQuerySchema,
+  shortListQuerySchema,
   uuidSchema,
 } from '../../http/schemas.js';
 
@@ -16,7 +18,7 @@ const RECENT_ENTRY_COUNT = 100;
 const entryProperties = {
   meal: buildEnumSchema(MEALS),
   dishId: contentIdSchema,
-  servings: { type: 'number', minimum: SERVINGS_LIMITS.min, maximum: SERVINGS_LIMITS.max },
+  servings: buildRangeSchema('number', SERVINGS_LIMITS),
   loggedAt: instantSchema,
 };
 
@@ -37,12 +39,14 @@ export function registerFoodEntryRoutes(server, { repositories }) {
     config: { accessPolicy: 'member' },
     schema: {
       summary: 'List recently logged dishes',
-      description: `Returns one page with the latest \`{ dishId, servings }\` of each dish in the newest ${RECENT_ENTRY_COUNT} food entries, including dishes since archived or deleted.`,
+      description: `Returns a page with the latest \`{ dishId, servings }\` of each dish in the newest ${RECENT_ENTRY_COUNT} food entries, including dishes since archived or deleted.`,
+      querystring: shortListQuerySchema,
     },
-    handler: async ({ member }) => ({
-      items: await repositories.foodEntries.listRecentDishes(member.id, RECENT_ENTRY_COUNT),
-      nextCursor: null,
-    }),
+    handler: async ({ member, query }) =>
+      slicePage(
+        query,
+        await repositories.foodEntries.listRecentDishes(member.id, RECENT_ENTRY_COUNT),
+      ),
   });
 
   server.post('/food-entries', {

@@ -82,6 +82,12 @@ describe.each(API_BACKENDS)('on %s', (backend) => {
       expect(await listFoodEntries(member)).toMatchObject([{ kcal: 400 }]);
     });
 
+    test("accepts a private dish's id in upper case", async () => {
+      const dish = await addPrivateDish(member);
+
+      expect((await addFoodEntry(member, { dishId: dish.id.toUpperCase() })).dishId).toBe(dish.id);
+    });
+
     test("refuses another member's private dish", async () => {
       const dish = await addPrivateDish(await api.createMember());
 

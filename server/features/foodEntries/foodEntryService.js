@@ -5,7 +5,9 @@ import { resolveRecordId } from '../../http/recordIds.js';
 
 /** Needs no transaction: it writes one row, on which no score depends. */
 export async function saveEntry(repositories, { member, now }, input) {
-  const { dishId, meal, servings } = input;
+  const { meal, servings } = input;
+  // A private dish's id is a UUID, which a client can send in upper case.
+  const dishId = input.dishId.toLowerCase();
   const id = resolveRecordId(input.id);
   const loggedAt = toIsoInstant(input.loggedAt ?? now);
   if (isFutureInstant(loggedAt, now)) {

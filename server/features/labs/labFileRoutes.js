@@ -2,9 +2,7 @@ import multipart from '@fastify/multipart';
 
 import { buildContentDisposition } from './fileNames.js';
 import { openLabFile, saveLabFile } from './labFileService.js';
-import { createTransferLimiter } from './transferLimiter.js';
 import { parseUploadBody } from './uploadBody.js';
-import { MINUTE_MS } from '../../../domain/dates.js';
 import { LAB_FILE_MIME_TYPE } from '../../../domain/labs.js';
 import {
   buildObjectSchema,
@@ -13,15 +11,11 @@ import {
   memberQuerySchema,
   uuidSchema,
 } from '../../http/schemas.js';
+import { createTransferLimiter } from '../../http/transferLimiter.js';
 
 // Per instance. An upload is held in memory whole, and a download one chunk at a time.
-const UPLOAD_SLOT_COUNT = 4;
-const DOWNLOAD_SLOT_COUNT = 16;
-const TRANSFER_LIMITS = {
-  slotCountPerAccount: 2,
-  inactivityTimeoutMs: 15_000,
-  maxDurationMs: 10 * MINUTE_MS,
-};
+const UPLOAD_LIMITS = { slotCount: 4, slotCountPerAccount: 2 };
+const DOWNLOAD_LIMITS = { slotCount: 16, slotCountPerAccount: 2 };
 
 const uploadSchema = buildObjectSchema(
   {
@@ -38,7 +32,7 @@ const uploadSchema = buildObjectSchema(
   ['file'],
 );
 
-export async function registerLabFileRoutes(server, dependencies) {
+export async function registerLabFileRoutes(server, { repositories }) {
   await server.register(multipart);
 
   server.post('/labs/upload', {
@@ -50,11 +44,8 @@ export async function registerLabFileRoutes(server, dependencies) {
       consumes: ['multipart/form-data'],
       body: uploadSchema,
     },
-    preValidation: [
-      createTransferLimiter({ ...TRANSFER_LIMITS, slotCount: UPLOAD_SLOT_COUNT }),
-      parseUploadBody,
-    ],
-    handler: (request) => saveLabFile(dependencies, request, request.body),
+    preValidation: [createTransferLimiter(UPLOAD_LIMITS), parseUploadBody],
+    handler: (request) => saveLabFile(repositories, request, request.body),
   });
 
   server.get('/labs/:id/file', {
@@ -65,9 +56,9 @@ export async function registerLabFileRoutes(server, dependencies) {
       params: idParamsSchema,
       querystring: memberQuerySchema,
     },
-    preHandler: createTransferLimiter({ ...TRANSFER_LIMITS, slotCount: DOWNLOAD_SLOT_COUNT }),
+    preHandler: createTransferLimiter(DOWNLOAD_LIMITS),
     async handler(request, reply) {
-      const file = await openLabFile(dependencies, request, request.params.id);
+      const file = await openLabFile(repositories, request, request.params.id);
       return reply
         .type(LAB_FILE_MIME_TYPE)
         .header('content-disposition', buildContentDisposition(file.fileName))

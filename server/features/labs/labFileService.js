@@ -38,7 +38,7 @@ async function assertStorageAvailable(transaction, memberId, addedByteCount) {
 }
 
 /** Stores input.file as an uploaded LabResult. A repeated input.id replaces the earlier file. */
-export function saveLabFile({ repositories }, { member, localDate, now }, input) {
+export function saveLabFile(repositories, { member, localDate, now }, input) {
   const file = { id: randomUUID(), fileName: toPdfFileName(input.fileName), content: input.file };
   const labResult = {
     ...UPLOADED_RESULT_FIELDS,
@@ -78,7 +78,7 @@ async function* readFileChunks(repositories, { memberId, fileId, byteCount }) {
   }
 }
 
-export async function openLabFile({ repositories }, { member }, id) {
+export async function openLabFile(repositories, { member }, id) {
   const labResult = await getLabResult(repositories, member.id, id);
   if (!labResult.fileId) {
     throw new NotFoundError(`Lab result id ${id} has no file`);

@@ -27,9 +27,7 @@ const resultProperties = {
   takenAt: dateSchema,
 };
 
-function registerReadRoutes(server, dependencies) {
-  const { repositories } = dependencies;
-
+function registerReadRoutes(server, { repositories }) {
   server.get('/labs', {
     config: { accessPolicy: 'memberOrAssignedCoach', dataKind: 'labs' },
     schema: {
@@ -55,7 +53,7 @@ function registerReadRoutes(server, dependencies) {
         'Returns `{ items: [{ test, unit, points: [{ date, value }] }] }`. Points hold the last value of each day, oldest first. Scored tests are converted to their default unit.',
       querystring: memberQuerySchema,
     },
-    handler: async (request) => ({ items: await listLabSeries(dependencies, request) }),
+    handler: async (request) => ({ items: await listLabSeries(repositories, request) }),
   });
 
   server.get('/labs/:id', {
@@ -71,6 +69,8 @@ function registerReadRoutes(server, dependencies) {
 }
 
 function registerWriteRoutes(server, dependencies) {
+  const { repositories } = dependencies;
+
   server.post('/labs', {
     config: { accessPolicy: 'memberOrAssignedCoach' },
     schema: {
@@ -102,7 +102,7 @@ function registerWriteRoutes(server, dependencies) {
       params: idParamsSchema,
     },
     async handler(request, reply) {
-      await deleteLabResult(dependencies, request, request.params.id);
+      await deleteLabResult(repositories, request, request.params.id);
       return reply.code(204).send();
     },
   });
@@ -115,7 +115,7 @@ function registerWriteRoutes(server, dependencies) {
       params: idParamsSchema,
       querystring: memberQuerySchema,
     },
-    handler: (request) => reviewLabResult(dependencies, request, request.params.id),
+    handler: (request) => reviewLabResult(repositories, request, request.params.id),
   });
 }
 

@@ -13,7 +13,7 @@ function convertToStoredUnit(row) {
 }
 
 /** Returns one { test, unit, points } per test and unit, the most recently taken first. */
-export async function listLabSeries({ repositories }, { member, localDate }) {
+export async function listLabSeries(repositories, { member, localDate }) {
   const newestFirstRows = await repositories.labs.listValues(member.id, {
     startDate: addDays(localDate, 1 - DAY_COUNT),
     rowLimit: MAX_VALUE_COUNT,

@@ -76,7 +76,7 @@ export function updateLabResult(dependencies, request, id, changes) {
   });
 }
 
-export function reviewLabResult({ repositories }, { member }, id) {
+export function reviewLabResult(repositories, { member }, id) {
   return runInMemberTransaction(repositories, member.id, async (transaction) => {
     const labResult = { ...(await getLabResult(transaction, member.id, id)), status: 'reviewed' };
     await transaction.labs.saveResult(member.id, labResult);
@@ -84,7 +84,7 @@ export function reviewLabResult({ repositories }, { member }, id) {
   });
 }
 
-export function deleteLabResult({ repositories }, { member, now }, id) {
+export function deleteLabResult(repositories, { member, now }, id) {
   return runInMemberTransaction(repositories, member.id, async (transaction) => {
     const { fileId } = await getLabResult(transaction, member.id, id);
     await deleteLinkedReading(transaction, { member, now }, id);

@@ -1,5 +1,6 @@
 import { NotFoundError } from '../../errors.js';
-import { contentIdParamsSchema } from '../../http/schemas.js';
+import { slicePage } from '../../http/pagination.js';
+import { contentIdParamsSchema, shortListQuerySchema } from '../../http/schemas.js';
 
 export function registerOfferRoutes(server, { repositories }) {
   server.get('/offers', {
@@ -7,12 +8,11 @@ export function registerOfferRoutes(server, { repositories }) {
     schema: {
       summary: 'List the valid partner offers',
       description:
-        'Returns one page with every `{ id, partner, title, detail, validUntil }` that is valid on the member’s local date, the first to end first. Codes are omitted.',
+        'Returns a page of the `{ id, partner, title, detail, validUntil }` that are valid on the member’s local date, the first to end first. Codes are omitted.',
+      querystring: shortListQuerySchema,
     },
-    handler: async ({ localDate }) => ({
-      items: await repositories.offers.listValidOffers(localDate),
-      nextCursor: null,
-    }),
+    handler: async ({ localDate, query }) =>
+      slicePage(query, await repositories.offers.listValidOffers(localDate)),
   });
 
   server.get('/offers/:id/code', {

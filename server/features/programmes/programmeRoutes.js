@@ -1,6 +1,7 @@
 import { rankProgrammes } from '../../../domain/programmeRanking.js';
 import { NotFoundError } from '../../errors.js';
-import { contentIdParamsSchema } from '../../http/schemas.js';
+import { slicePage } from '../../http/pagination.js';
+import { contentIdParamsSchema, shortListQuerySchema } from '../../http/schemas.js';
 import { getCurrentScores } from '../scores/scoreService.js';
 
 async function canOpenProgramme(repositories, account, programme) {
@@ -16,14 +17,15 @@ export function registerProgrammeRoutes(server, { repositories }) {
     schema: {
       summary: 'List the programmes that can be joined',
       description:
-        "Returns one page of all Programmes without tasks, the caller's best fit first. `reason` says why one is suggested, or is null.",
+        "Returns a page of Programmes without tasks, the caller's best fit first. `reason` says why one is suggested, or is null.",
+      querystring: shortListQuerySchema,
     },
-    async handler({ account, now }) {
+    async handler({ account, now, query }) {
       const [programmes, { pillarScores }] = await Promise.all([
         repositories.programmes.listJoinableProgrammes(),
         getCurrentScores(repositories, account, now),
       ]);
-      return { items: rankProgrammes(programmes, account, pillarScores), nextCursor: null };
+      return slicePage(query, rankProgrammes(programmes, account, pillarScores));
     },
   });
 

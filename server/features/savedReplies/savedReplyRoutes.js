@@ -49,7 +49,8 @@ export function registerSavedReplyRoutes(server, { repositories }) {
       params: idParamsSchema,
     },
     async handler({ account, params: { id } }, reply) {
-      if (!(await savedReplies.deleteReply(account.id, id))) {
+      const wasDeleted = await savedReplies.deleteReply(account.id, id);
+      if (!wasDeleted) {
         throw new NotFoundError(`Saved reply id ${id} does not exist`);
       }
       return reply.code(204).send();

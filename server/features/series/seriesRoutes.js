@@ -1,6 +1,6 @@
 import { addDays } from '../../../domain/dates.js';
-import { SERIES_DAY_COUNTS, SERIES_METRICS } from '../../../domain/series.js';
-import { buildEnumSchema, buildObjectSchema, memberIdQueryProperties } from '../../http/schemas.js';
+import { SERIES_METRICS } from '../../../domain/series.js';
+import { buildEnumSchema, buildObjectSchema, memberPeriodQuerySchema } from '../../http/schemas.js';
 
 export function registerSeriesRoutes(server, { repositories }) {
   server.get('/series/:metric', {
@@ -9,10 +9,7 @@ export function registerSeriesRoutes(server, { repositories }) {
       summary: 'List one value per day with data, through today',
       description: 'Returns `{ items: [{ date, value }] }`, oldest first.',
       params: buildObjectSchema({ metric: buildEnumSchema(SERIES_METRICS) }, ['metric']),
-      querystring: buildObjectSchema({
-        ...memberIdQueryProperties,
-        dayCount: { type: 'integer', enum: SERIES_DAY_COUNTS, default: SERIES_DAY_COUNTS[0] },
-      }),
+      querystring: memberPeriodQuerySchema,
     },
     async handler({ member, localDate, params, query }) {
       const items = await repositories.series.listPoints(member.id, {

@@ -82,7 +82,7 @@ async function* readEntryPages(repositories, request) {
 }
 
 /** Yields the text of a FHIR R4 Bundle. */
-export async function* generateFhirExport({ repositories }, request) {
+export async function* generateFhirExport(repositories, request) {
   const timestamp = request.now.toISOString();
   yield `{"resourceType":"Bundle","type":"collection","timestamp":"${timestamp}","entry":`;
   yield* serializePages(readEntryPages(repositories, request));

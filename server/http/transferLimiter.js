@@ -1,5 +1,7 @@
 import { finished } from 'node:stream';
 
+import { MINUTE_MS } from '../../domain/dates.js';
+
 /**
  * Returns a Fastify hook that queues a request until a slot is free. A queued request's body stays
  * unread, so it takes no memory. The slot is released when the response ends or the connection
@@ -8,8 +10,8 @@ import { finished } from 'node:stream';
 export function createTransferLimiter({
   slotCount,
   slotCountPerAccount,
-  inactivityTimeoutMs,
-  maxDurationMs,
+  inactivityTimeoutMs = 15_000,
+  maxDurationMs = 10 * MINUTE_MS,
 }) {
   const activeTransfers = new Set();
   const queuedTransfers = new Set();
