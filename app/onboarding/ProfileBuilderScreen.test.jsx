@@ -211,6 +211,16 @@ describe('questionnaires', () => {
     expect(await screen.findByRole('button', { name: /^Lifestyle score: 50/ })).toBeOnTheScreen();
   });
 
+  test('Next is disabled while the questions are not shown', async () => {
+    const { phone } = await launchAtStep(6);
+    await screen.findByText('0 of 12 answered');
+    phone.transport.stubNextResponse('GET /assessments', 503);
+    await pressButton('Back');
+    await screen.findByText('We could not load this');
+
+    expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
+  });
+
   test('Next points out the unanswered questions', async () => {
     await launchAtStep(5);
     await answerQuestions([NUTRITION_QUESTIONS[0]], 0);

@@ -60,6 +60,7 @@ export function useQuestionnaire(kind, scrollViewRef) {
     answers,
     unansweredCount: unansweredQuestions.length,
     hasUnsentAnswers: draft !== undefined,
+    isLoaded: query.data !== undefined,
     isSubmitted,
     query,
     setQuestionOffset,

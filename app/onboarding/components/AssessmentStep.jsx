@@ -25,6 +25,7 @@ export default function AssessmentStep({ step, kind }) {
     <StepLayout
       step={step}
       mutation={save}
+      isNextDisabled={!questionnaire.isLoaded}
       onNext={() => questionnaire.submitAnswers(save.mutate)}
       footerNote={<AnswerCount questionnaire={questionnaire} />}
       query={questionnaire.query}

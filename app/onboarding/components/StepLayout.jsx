@@ -47,7 +47,14 @@ function SignOutButton() {
 }
 
 /** The frame of a builder step. mutation is the step's save, and other props go to Screen. */
-export default function StepLayout({ step, mutation, onNext, footerNote, ...screenProps }) {
+export default function StepLayout({
+  step,
+  mutation,
+  isNextDisabled = false,
+  onNext,
+  footerNote,
+  ...screenProps
+}) {
   const hasPreviousStep = step.number > 1;
   useAndroidBackButton(hasPreviousStep, step.openPreviousStep);
 
@@ -73,7 +80,7 @@ export default function StepLayout({ step, mutation, onNext, footerNote, ...scre
         <Button
           label={step.number === PROFILE_STEP_COUNT ? 'Finish' : 'Next'}
           isLoading={mutation.isPending}
-          isDisabled={mutation.isDisabled}
+          isDisabled={mutation.isDisabled || isNextDisabled}
           onPress={onNext}
           style={styles.button}
         />

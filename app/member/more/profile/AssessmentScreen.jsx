@@ -32,11 +32,17 @@ function AssessmentForm({ kind, onSaved }) {
       footer={
         <>
           <AnswerCount questionnaire={questionnaire} />
-          <SubmitButton mutation={save} onPress={() => questionnaire.submitAnswers(save.mutate)} />
+          <SubmitButton
+            mutation={save}
+            isDisabled={!questionnaire.isLoaded}
+            onPress={() => questionnaire.submitAnswers(save.mutate)}
+          />
         </>
       }
     >
-      <Notice message={questionnaire.query.data ? RETAKE_MESSAGE : description} />
+      {questionnaire.isLoaded && (
+        <Notice message={questionnaire.query.data ? RETAKE_MESSAGE : description} />
+      )}
       <QuestionList questionnaire={questionnaire} />
     </Screen>
   );
