@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import { expectNoAccessibilityViolations, openSignedIn, test } from './fixtures.js';
 import { addOffer } from '../dev/testing/offers.js';
+import { postReadings } from '../dev/testing/readings.js';
 
 test('Learn and the reader have no accessibility violations', async ({ page, backend }) => {
   await openSignedIn(page, backend, await backend.createMember());
@@ -12,6 +13,18 @@ test('Learn and the reader have no accessibility violations', async ({ page, bac
 
   await articleCard.click();
   await expect(page.getByRole('heading', { name: 'One thing to try' })).toBeVisible();
+  await expectNoAccessibilityViolations(page);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expectNoAccessibilityViolations(page);
+});
+
+test("a score factor's articles have no accessibility violations", async ({ page, backend }) => {
+  const member = await backend.createMember();
+  await postReadings(member, { weight_kg: 80, systolic: 118 });
+  await openSignedIn(page, backend, member);
+  await page.getByRole('button', { name: 'Health score' }).click();
+  await page.getByRole('button', { name: 'BMI 26.1' }).click();
+  await expect(page.getByText('Making sense of weight and waist')).toBeVisible();
   await expectNoAccessibilityViolations(page);
 });
 

@@ -2,6 +2,9 @@ import { expect } from '@playwright/test';
 
 import { expectNoAccessibilityViolations, openSignedIn, test } from './fixtures.js';
 
+// journey.spec.js checks the same forms in the light theme.
+test.use({ colorScheme: 'dark' });
+
 test('the profile and retake screens have no accessibility violations', async ({
   page,
   backend,
@@ -15,10 +18,12 @@ test('the profile and retake screens have no accessibility violations', async ({
   await page.getByRole('button', { name: 'Edit profile' }).click();
   await expect(page.getByText('metformin')).toBeVisible();
   await expectNoAccessibilityViolations(page);
-  await page.getByRole('button', { name: 'Medications' }).click();
-  await expect(page.getByLabel('Delete medication (metformin)')).toBeVisible();
-  await expectNoAccessibilityViolations(page);
-  await backButton.click();
+  for (const name of ['Basics', 'Health history', 'Medications', 'Goals']) {
+    await page.getByRole('button', { name }).click();
+    await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
+    await expectNoAccessibilityViolations(page);
+    await backButton.click();
+  }
   await backButton.click();
   await page.getByRole('button', { name: 'Retake assessments' }).click();
   await expectNoAccessibilityViolations(page);
