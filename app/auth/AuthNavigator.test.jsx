@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import {
   createActivationCode,
@@ -74,7 +74,7 @@ describe('Welcome', () => {
   });
 
   test('shows the no-internet message while offline', async () => {
-    phone.network.setIsOnline(false);
+    act(() => phone.network.setIsOnline(false));
 
     expect(await screen.findByText(/No internet connection/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();

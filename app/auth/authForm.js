@@ -23,7 +23,7 @@ export function validateActivationCode(text) {
 }
 
 export function validateEmail(text) {
-  return isEmailAddress(normalizeEmail(text)) || 'Enter an e-mail address like name@example.com.';
+  return isEmailAddress(normalizeEmail(text)) || 'Enter your full e-mail address, with its @.';
 }
 
 /** Returns the digits of the e-mail code field. A whole pasted code replaces previousDigits. */

@@ -5,8 +5,9 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { ThemeProvider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACE } from '../../../src/constants/layout';
+import { MAX_FONT_SCALE, SPACE } from '../../../src/constants/layout';
 import { DARK_THEME } from '../../../src/constants/theme';
+import { MaxFontScaleContext } from '../../../src/context/MaxFontScaleContext';
 
 /** The frame of Welcome and Verify: dark in both themes, with children centred in the free space. */
 export default function AuthScreen({ header, footer, children }) {
@@ -18,7 +19,7 @@ export default function AuthScreen({ header, footer, children }) {
       {isFocused && <StatusBar style="light" />}
       <LinearGradient colors={DARK_THEME.tokens.darkGradient} style={styles.fill}>
         <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: insets.top }]}>
-          {header}
+          <MaxFontScaleContext value={MAX_FONT_SCALE.fixed}>{header}</MaxFontScaleContext>
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACE.md }]}

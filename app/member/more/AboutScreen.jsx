@@ -1,4 +1,3 @@
-import MenuRow from './components/MenuRow';
 import appConfig from '../../../app.json';
 import InfoCard from '../../../src/components/InfoCard';
 import ListRow from '../../../src/components/ListRow';
@@ -43,12 +42,6 @@ export default function AboutScreen() {
           leading={<Logo size={44} />}
           title="Fourfold"
           subtitle={`Version ${appConfig.expo.version}`}
-        />
-        <MenuRow
-          icon="lock-closed"
-          tone="success"
-          title="Privacy notice"
-          routeName="PrivacyNotice"
         />
       </RowGroup>
       {TOPICS.map((topic) => (

@@ -1,5 +1,4 @@
 import { DATA_KIND_LABELS } from '../../../domain/accessLog';
-import Avatar from '../../../src/components/Avatar';
 import EmptyState from '../../../src/components/EmptyState';
 import ListRow from '../../../src/components/ListRow';
 import PagedList from '../../../src/components/PagedList';
@@ -18,11 +17,14 @@ export default function AccessLogScreen() {
   function renderEntry({ coachName, dataKinds, localDate }) {
     return (
       <ListRow
-        leading={<Avatar name={coachName} size={44} />}
+        icon="eye"
+        tone="accent"
         title={coachName ?? 'A coach'}
         subtitle={formatDay(localDate, todayDate)}
       >
-        <Text>{dataKinds.map((dataKind) => DATA_KIND_LABELS[dataKind]).join(', ')}</Text>
+        <Text variant="secondary" tone="text">
+          {dataKinds.map((dataKind) => DATA_KIND_LABELS[dataKind]).join(', ')}
+        </Text>
       </ListRow>
     );
   }

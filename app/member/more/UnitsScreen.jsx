@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import { CONVERTIBLE_MEASURES, getUnit } from '../../../domain/units';
-import Card from '../../../src/components/Card';
 import Field from '../../../src/components/form/Field';
 import UnitSelect from '../../../src/components/form/UnitSelect';
 import Screen from '../../../src/components/Screen';
@@ -44,18 +43,17 @@ export default function UnitsScreen() {
       <Text tone="secondaryText">
         Choose the units you know best. Earlier readings are shown in them too.
       </Text>
-      <Card>
-        {CONVERTIBLE_MEASURES.map((measure) => (
-          <Field key={measure} label={MEASURE_LABELS[measure]}>
-            <UnitSelect
-              label={`${MEASURE_LABELS[measure]} unit`}
-              measure={measure}
-              units={units}
-              onChange={setUnits}
-            />
-          </Field>
-        ))}
-      </Card>
+
+      {CONVERTIBLE_MEASURES.map((measure) => (
+        <Field key={measure} label={MEASURE_LABELS[measure]}>
+          <UnitSelect
+            label={`${MEASURE_LABELS[measure]} unit`}
+            measure={measure}
+            units={units}
+            onChange={setUnits}
+          />
+        </Field>
+      ))}
     </Screen>
   );
 }

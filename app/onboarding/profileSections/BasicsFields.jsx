@@ -17,7 +17,7 @@ export default function BasicsFields({ control }) {
           name="displayName"
           label={NAME_LABEL}
           isLabelHidden
-          placeholder="What your coach should call you"
+          hint="What your coach should call you."
           autoCapitalize="words"
           autoComplete="name"
           autoCorrect={false}

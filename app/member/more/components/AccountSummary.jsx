@@ -5,17 +5,19 @@ import ListRow from '../../../../src/components/ListRow';
 import RowGroup from '../../../../src/components/RowGroup';
 import Text from '../../../../src/components/Text';
 import { useAccount } from '../../../../src/hooks/useAccount';
+import { useHasLargeText } from '../../../../src/hooks/useHasLargeText';
 import { openTab } from '../../openTab';
 
 export default function AccountSummary() {
   const navigation = useNavigation();
   const { coachId, coachName, displayName, email } = useAccount();
+  const hasLargeText = useHasLargeText();
 
   return (
     <>
       <RowGroup>
         <ListRow
-          leading={<Avatar name={displayName} size={60} />}
+          leading={!hasLargeText && <Avatar name={displayName} size={60} />}
           title={displayName ?? 'Your profile'}
           onPress={() => navigation.navigate('ProfileEdit')}
         >
