@@ -1,7 +1,6 @@
-import { setTimeout } from 'node:timers/promises';
-
 import { callAdmin } from '../../dev/testing/adminConsole.js';
 import { createAuthClient, generateEmailAddress } from '../../dev/testing/auth.js';
+import { waitForBlockedConnections } from '../../dev/testing/databaseTables.js';
 import { setUpTestApi } from '../../dev/testing/setUpTestApi.js';
 
 const api = setUpTestApi();
@@ -17,14 +16,6 @@ beforeEach(async () => {
 
 function changeEmail(email = newEmail) {
   return callAdmin(api, 'change_email', { old_email: member.email, new_email: email });
-}
-
-async function waitUntilStatementBlocks() {
-  const blockedStatementQuery = `SELECT pid FROM pg_stat_activity
-    WHERE datname = current_database() AND wait_event_type = 'Lock'`;
-  while (!(await api.database.queryRow(blockedStatementQuery))) {
-    await setTimeout(10);
-  }
 }
 
 test('the new address, given with capitals and spaces, signs in to the same account', async () => {
@@ -53,7 +44,7 @@ test('refuses a sign-in with the old address that overlaps the change', async ()
     await callAdmin({ database }, 'change_email', { old_email: member.email, new_email: newEmail });
     await authClient.requestSignIn(member.email);
     pendingResponse = authClient.verifyEmailCode(member.email);
-    await waitUntilStatementBlocks();
+    await waitForBlockedConnections(api.database);
   });
 
   expect((await pendingResponse).body.code).toBe('otp_invalid');

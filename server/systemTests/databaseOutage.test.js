@@ -90,3 +90,14 @@ test('the health check reports an outage', async () => {
     body: { code: 'service_unavailable', message: 'PostgreSQL is unavailable' },
   });
 });
+
+test('an instance that started during an outage searches medications after it', async () => {
+  proxy.startOutage();
+  const instance = await deployment.startInstance({ DATABASE_URL: proxy.databaseUrl });
+  proxy.endOutage();
+  const member = await instance.createMember();
+
+  const { body } = await member.get('/meds/search?q=metformin');
+
+  expect(body[0]).toEqual({ rxcui: '6809', name: 'metformin' });
+});
