@@ -1,8 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { readPeakRssMib } from './readPeakRssMib.js';
 import { waitUntil } from './waitUntil.js';
 
 const ENTRY_PATH = path.join(import.meta.dirname, '../../server/index.js');
@@ -63,13 +63,7 @@ export async function startServerProcess(environment) {
 
   return {
     origin,
-    /** Needs Linux's /proc. */
-    readPeakRssMib() {
-      const [, kibibytes] = /VmHWM:\s+(\d+)/.exec(
-        readFileSync(`/proc/${child.pid}/status`, 'utf8'),
-      );
-      return Math.ceil(kibibytes / 1024);
-    },
+    readPeakRssMib: () => readPeakRssMib(child.pid),
     /** Mirrors Fastify's inject over HTTP, so that createApiCaller accepts this server. */
     inject: (request) => sendHttpRequest(origin, request),
     /** Resolves, once the process has ended, to its exitCode and its stdout and stderr. */

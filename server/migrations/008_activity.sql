@@ -9,6 +9,7 @@ CREATE TABLE activity_days (
   synced_at timestamptz(3) NOT NULL,
   PRIMARY KEY (member_id, date, source)
 );
+CREATE INDEX activity_days_id_index ON activity_days (member_id, id);
 
 -- Synced totals that the member deleted. A sync stores that date again only with other totals.
 CREATE TABLE activity_tombstones (
