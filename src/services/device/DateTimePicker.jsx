@@ -1,14 +1,28 @@
-import NativeDateTimePicker from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import NativeDateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import Button from '../../components/Button';
 import Dialog from '../../components/Dialog';
 
-// Mounting it opens Android's own dialog.
-function AndroidPicker({ onSelect, ...props }) {
-  return <NativeDateTimePicker {...props} onValueChange={(event, date) => onSelect(date)} />;
+// The library's component reopens the dialog when a callback prop changes, which resets its selection.
+function AndroidPicker({ mode, value, maximumDate, onSelect, onDismiss }) {
+  const openDialog = useEffectEvent(() => {
+    const onValueChange = (event, date) => onSelect(date);
+    DateTimePickerAndroid.open({ mode, value, maximumDate, onValueChange, onDismiss });
+  });
+
+  useEffect(() => {
+    openDialog();
+    return () => {
+      DateTimePickerAndroid.dismiss(mode);
+    };
+  }, [mode]);
+
+  return null;
 }
 
 // The iOS picker is an inline view, so it needs a dialog around it.
