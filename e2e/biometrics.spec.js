@@ -19,6 +19,29 @@ test('typing 135 keeps the field focused throughout', async ({ page, backend }) 
   await expect(field).toHaveValue('135');
 });
 
+test('a preselected chip is scrolled into view', async ({ page, backend }) => {
+  await openSignedIn(page, backend, await backend.createMember());
+
+  await page.getByRole('button', { name: 'Health score' }).click();
+  await page.getByRole('button', { name: 'LDL cholesterol' }).click();
+
+  await expect(page.getByRole('radio', { name: 'LDL cholesterol' })).toBeInViewport();
+});
+
+test('the urgent help screen has no accessibility violations offline', async ({
+  page,
+  backend,
+}) => {
+  await openSignedIn(page, backend, await backend.createMember());
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.context().setOffline(true);
+
+  await page.getByRole('button', { name: 'Get urgent help' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Very low glucose' })).toBeVisible();
+  await expectNoAccessibilityViolations(page);
+});
+
 test('the score and reading screens have no accessibility violations', async ({
   page,
   backend,
@@ -32,6 +55,11 @@ test('the score and reading screens have no accessibility violations', async ({
   await expectNoAccessibilityViolations(page);
   await page.getByRole('button', { name: 'Health score: 75' }).click();
   await expect(page.getByText('Losing 3.5 kg earns 10 back')).toBeVisible();
+  await expectNoAccessibilityViolations(page);
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await page.getByRole('button', { name: 'Lifestyle score' }).click();
+  await expect(page.getByText('Task bonus')).toBeVisible();
   await expectNoAccessibilityViolations(page);
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await page.getByRole('tab', { name: 'Track' }).click();

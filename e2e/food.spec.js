@@ -14,6 +14,8 @@ test('the food screens have no accessibility violations', async ({ page, backend
   await expectNoAccessibilityViolations(page);
   await getButton(/^Back$/).click();
   await getButton('My dishes').click();
+  await expect(page.getByText('No dishes of your own yet')).toBeVisible();
+  await expectNoAccessibilityViolations(page);
   await getButton('Add your own dish').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Allotment stew');
   await page.getByRole('textbox', { name: 'Calories' }).fill('250');

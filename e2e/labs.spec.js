@@ -12,6 +12,7 @@ test('the lab screens have no accessibility violations', async ({ page, backend 
   await page.getByRole('tab', { name: 'Track' }).click();
   await page.getByRole('radio', { name: 'Labs' }).click();
   await expect(page.getByRole('img', { name: 'HbA1c, last 365 days' })).toBeVisible();
+  await expect(page.getByText('worth raising with your doctor')).toBeVisible();
   await expectNoAccessibilityViolations(page);
   await page.getByRole('button', { name: 'report.pdf' }).click();
   await expectNoAccessibilityViolations(page);

@@ -10,8 +10,8 @@ import { useColors } from '../../hooks/useColors';
 const CHART_HEIGHT = 180;
 const INITIAL_WIDTH = 320;
 const BAR_WIDTH_RATIO = 0.7;
-// Extends the axis below the target, so that its band always has a visible height.
-const TARGET_BAND_RATIO = 0.98;
+// The axis covers these multiples of the target, so that its band and the band's edge are visible.
+const TARGET_AXIS_RATIOS = [0.97, 1.01];
 
 /**
  * Draws points, a non-empty array of { date, value } in date order, as kind 'line' or 'bar'.
@@ -31,7 +31,7 @@ export default function Chart({
 }) {
   const colors = useColors();
   const [width, setWidth] = useState(INITIAL_WIDTH);
-  const targetValues = target ? [target.max, target.max * TARGET_BAND_RATIO] : [];
+  const targetValues = target ? TARGET_AXIS_RATIOS.map((ratio) => target.max * ratio) : [];
   const layout = calculateChartLayout({
     seriesList: [points, secondaryPoints],
     startDate,

@@ -6,6 +6,7 @@ import ListRow from '../../../../src/components/ListRow';
 import Text from '../../../../src/components/Text';
 import { SPACE } from '../../../../src/constants/layout';
 import { PILLAR_STYLES } from '../../../../src/constants/pillars';
+import { useHasLargeText } from '../../../../src/hooks/useHasLargeText';
 import TaskLinks from '../../coach/programmes/components/TaskLinks';
 import TaskTick from '../../coach/programmes/components/TaskTick';
 import { formatWeek } from '../../coach/programmes/programmeText';
@@ -17,6 +18,7 @@ const ICON_TILE_WIDTH = 44;
 function NextTask({ task }) {
   const navigation = useNavigation();
   const links = useTaskLinks(task);
+  const hasLargeText = useHasLargeText();
 
   return (
     <>
@@ -43,7 +45,7 @@ function NextTask({ task }) {
           style={styles.tick}
         />
       </View>
-      <TaskLinks links={links} indent={ICON_TILE_WIDTH + SPACE.md} />
+      <TaskLinks links={links} indent={hasLargeText ? 0 : ICON_TILE_WIDTH + SPACE.md} />
     </>
   );
 }

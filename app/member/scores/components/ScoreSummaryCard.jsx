@@ -11,7 +11,7 @@ export default function ScoreSummaryCard({ score, tone, title, message }) {
 
   return (
     <Card style={!hasLargeText && styles.row}>
-      <ScoreRing score={score} tone={tone} size={92} />
+      {score !== null && <ScoreRing score={score} tone={tone} size={92} />}
       <View style={styles.content}>
         <Text variant="subheading">{title}</Text>
         <Text variant="secondary">{message}</Text>

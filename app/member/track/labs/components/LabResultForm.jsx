@@ -88,7 +88,13 @@ export default function LabResultForm({ title, storedResult, takenAt }) {
         </RowGroup>
       )}
       <Section title={canUpload ? 'Or type in a result' : 'Test'}>
-        <ChipSelect label="Test" options={TEST_OPTIONS} value={testChoice} onChange={selectTest} />
+        <ChipSelect
+          label="Test"
+          options={TEST_OPTIONS}
+          value={testChoice}
+          onChange={selectTest}
+          isScrollable={Boolean(storedResult)}
+        />
       </Section>
       <Card>
         <LabResultFields control={control} />
