@@ -19,11 +19,13 @@ export default function MessageList({ query, header }) {
   const todayDate = useTodayDate();
   const listRef = useRef(null);
   const { items: messages, coachId } = query.data;
-  const newestOwnId = messages.find((message) => message.senderId === account.id)?.id;
+  const { id: newestId, senderId: newestSenderId } = messages[0];
 
   useEffect(() => {
-    listRef.current.scrollToOffset({ offset: 0 });
-  }, [newestOwnId]);
+    if (newestSenderId === account.id) {
+      listRef.current.scrollToOffset({ offset: 0 });
+    }
+  }, [account.id, newestId, newestSenderId]);
 
   function renderMessage({ item: message, index }) {
     const date = toDeviceDate(message.sentAt);
