@@ -50,7 +50,7 @@ describe('Member List', () => {
   test('says when a search finds nobody', async () => {
     await launchSignedIn(api, coach);
 
-    await enterText('Search by name or e-mail', 'Zoe');
+    await enterText('Search members', 'Zoe');
 
     expect(await screen.findByText('No members match')).toBeOnTheScreen();
   });

@@ -48,7 +48,7 @@ export default function MemberListScreen() {
       isScrollable={false}
       toolbar={
         <>
-          <SearchField label="Search by name or e-mail" onSearch={setSearchText} />
+          <SearchField label="Search members" onSearch={setSearchText} />
           <ChipSelect
             label="Filter members"
             options={listFilterOptions(counts)}
