@@ -58,9 +58,10 @@ export function buildSummaryContent(summary, member) {
       buildMedicationsSection(summary),
       buildReadingsSection(summary, member),
       buildBloodPressureSection(summary, member.units),
-      buildActivitySection(summary),
-      buildTrendsSection(summary, member.units),
       buildLabsSection(summary, member.units),
+      buildActivitySection(summary),
+      // Last, so that a page usually breaks between titled charts and not inside a table.
+      buildTrendsSection(summary, member.units),
     ],
     footer: FOOTER,
   };

@@ -63,7 +63,7 @@ describe('readings', () => {
     const bloodPressureMean = { systolic: 131.5, diastolic: 84.3, readingCount: 6, dayCount: 3 };
 
     expect(buildSection('7-day blood pressure', { bloodPressureMean }).items).toEqual([
-      ['Mean', '132/84 mmHg', 'To 8 Jan 2027', '6 readings on 3 days'],
+      ['Average', '132/84 mmHg', 'To 8 Jan 2027', '6 readings on 3 days'],
     ]);
   });
 
@@ -71,7 +71,7 @@ describe('readings', () => {
     const bloodPressureMean = { systolic: 135, diastolic: null, readingCount: 1, dayCount: 1 };
 
     expect(buildSection('7-day blood pressure', { bloodPressureMean }).items).toEqual([
-      ['Mean, systolic only', '135 mmHg', 'To 8 Jan 2027', '1 reading on 1 day'],
+      ['Average, systolic only', '135 mmHg', 'To 8 Jan 2027', '1 reading on 1 day'],
     ]);
   });
 });
@@ -139,7 +139,7 @@ describe('activity', () => {
     const activity = { steps: { total: 22_001, mean: 7333.67, dayCount: 3 } };
 
     expect(buildSection('Activity', { activity }).items).toEqual([
-      ['Mean steps in 28 days', '7,334 steps a day', 'To 8 Jan 2027', '3 days with data'],
+      ['Average steps in 28 days', '7,334 steps a day', 'To 8 Jan 2027', '3 days with data'],
     ]);
   });
 });

@@ -45,7 +45,7 @@ function buildMeanRow({ bloodPressureMean, date }, units) {
     diastolic: diastolic && { value: diastolic },
   };
   return [
-    diastolic ? 'Mean' : 'Mean, systolic only',
+    diastolic ? 'Average' : 'Average, systolic only',
     formatReading(reading, units),
     describePeriodEnd(date),
     `${formatCount(readingCount, 'reading')} on ${formatCount(dayCount, 'day')}`,
@@ -98,12 +98,12 @@ export function buildActivitySection({ activity, date }) {
       dayCount: recentExerciseMinutes.dayCount,
     },
     {
-      label: `Mean exercise in ${meanDayCount} days`,
+      label: `Average exercise in ${meanDayCount} days`,
       value: formatMean(exerciseMinutes, 'minute'),
       dayCount: exerciseMinutes.dayCount,
     },
     {
-      label: `Mean steps in ${meanDayCount} days`,
+      label: `Average steps in ${meanDayCount} days`,
       value: formatMean(steps, 'step'),
       dayCount: steps.dayCount,
     },

@@ -34,7 +34,7 @@ describe('Summary for my doctor', () => {
     expect(await screen.findByText('Prediabetes')).toBeOnTheScreen();
     expect(screen.getByText('metformin')).toBeOnTheScreen();
     expect(screen.getByText('Weight: 176.4 lb (BMI 26.1)')).toBeOnTheScreen();
-    expect(screen.getByText('Mean: 135/85 mmHg')).toBeOnTheScreen();
+    expect(screen.getByText('Average: 135/85 mmHg')).toBeOnTheScreen();
     expect(screen.getByLabelText('Chart of Weight (lb)')).toBeOnTheScreen();
     expect(screen.getByText('ALT: 31 U/L')).toBeOnTheScreen();
     expect(screen.getByText('Total exercise in 7 days: 30 minutes')).toBeOnTheScreen();
