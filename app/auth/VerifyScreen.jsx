@@ -10,6 +10,7 @@ import Card from '../../src/components/Card';
 import EmptyState from '../../src/components/EmptyState';
 import ScreenHeader from '../../src/components/shell/ScreenHeader';
 import Text from '../../src/components/Text';
+import { useHasLargeText } from '../../src/hooks/useHasLargeText';
 import { useIsKeyboardVisible } from '../../src/hooks/useIsKeyboardVisible';
 
 /** Shown for every sign-in, since the server does not reveal which addresses have an account. */
@@ -28,6 +29,7 @@ function ActivationHint({ onPress }) {
 export default function VerifyScreen({ navigation, route }) {
   const { code, email } = route.params;
   const { isLocked } = useLockout();
+  const hasLargeText = useHasLargeText();
   const isKeyboardVisible = useIsKeyboardVisible();
   const [resendCount, setResendCount] = useState(0);
 
@@ -48,7 +50,7 @@ export default function VerifyScreen({ navigation, route }) {
         )
       }
     >
-      {!isKeyboardVisible && <EmptyState icon="mail-unread" title="Check your e-mail" />}
+      {!isKeyboardVisible && !hasLargeText && <EmptyState icon="mail-unread" title="Check your e-mail" />}
       <Card>
         <Text tone="secondaryText">
           Enter the {EMAIL_CODE_LENGTH}-digit code sent to <Text isBold>{email}</Text>. It works for{' '}
