@@ -50,7 +50,9 @@ export default function VerifyScreen({ navigation, route }) {
         )
       }
     >
-      {!isKeyboardVisible && !hasLargeText && <EmptyState icon="mail-unread" title="Check your e-mail" />}
+      {!isKeyboardVisible && !hasLargeText && (
+        <EmptyState icon="mail-unread" title="Check your e-mail" />
+      )}
       <Card>
         <Text tone="secondaryText">
           Enter the {EMAIL_CODE_LENGTH}-digit code sent to <Text isBold>{email}</Text>. It works for{' '}
