@@ -68,7 +68,19 @@ export async function openSignedIn(page, backend, account) {
   await page.goto(backend.appUrl);
 }
 
+/** A change of colour scheme renders in the next frames, and its backgrounds then fade. */
+export async function waitForTransitions(page) {
+  await page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+  });
+  await page.waitForFunction(
+    () => !document.getAnimations().some((animation) => animation instanceof CSSTransition),
+  );
+}
+
 export async function expectNoAccessibilityViolations(page) {
+  await waitForTransitions(page);
   const { violations } = await new AxeBuilder({ page }).analyze();
   const descriptions = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
