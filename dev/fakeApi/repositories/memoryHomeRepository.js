@@ -1,4 +1,5 @@
 import { createMemoryCheckInRepository } from './memoryCheckInRepository.js';
+import { createMemoryProgrammeRepository } from './memoryProgrammeRepository.js';
 import { createMemorySeriesRepository } from './memorySeriesRepository.js';
 import { calculateSum } from '../../../domain/numbers.js';
 
@@ -6,9 +7,9 @@ export function createMemoryHomeRepository(database) {
   const enrolments = database.getTable('enrolments');
   const messages = database.getTable('messages');
   const programmes = database.getTable('programmes');
-  const tasks = database.getTable('programme_tasks');
   const ticks = database.getTable('task_ticks');
   const { listCheckIns } = createMemoryCheckInRepository(database);
+  const { listTasks } = createMemoryProgrammeRepository(database);
   const { listPoints } = createMemorySeriesRepository(database);
 
   async function calculateTotal(memberId, metric, startDate, endDate) {
@@ -16,33 +17,21 @@ export function createMemoryHomeRepository(database) {
     return calculateSum(points.map((point) => point.value));
   }
 
-  function findNextTask(memberId) {
+  async function findNextTask(memberId, now) {
     const enrolment = enrolments.findRow({ memberId, status: 'active' });
     if (!enrolment) {
       return null;
     }
     const { id: enrolmentId, programmeId } = enrolment;
     const { title: programmeTitle, pillar, weeks } = programmes.findRow({ id: programmeId });
-    const { id, week, text, action, biometricType } = tasks
-      .listRows({ programmeId })
-      .sort((first, second) => first.week - second.week || first.sortOrder - second.sortOrder)
-      .find((task) => !ticks.findRow({ memberId, enrolmentId, taskId: task.id }));
-    return {
-      id,
-      week,
-      text,
-      action,
-      biometricType,
-      enrolmentId,
-      programmeId,
-      programmeTitle,
-      pillar,
-      weeks,
-    };
+    const nextTask = (await listTasks(programmeId, now)).find(
+      (task) => !ticks.findRow({ memberId, enrolmentId, taskId: task.id }),
+    );
+    return { ...nextTask, enrolmentId, programmeId, programmeTitle, pillar, weeks };
   }
 
   return {
-    async getSummary(memberId, { localDate, weekStartDate }) {
+    async getSummary(memberId, { localDate, weekStartDate, now }) {
       const unreadMessages = messages
         .listRows({ memberId, readAt: null })
         .filter((message) => message.senderId !== memberId);
@@ -65,7 +54,7 @@ export function createMemoryHomeRepository(database) {
         ),
         kcalToday: await calculateTotal(memberId, 'kcal', localDate, localDate),
         unreadMessageCount: unreadMessages.length,
-        nextTask: findNextTask(memberId),
+        nextTask: await findNextTask(memberId, now),
         checkInToday,
       };
     },

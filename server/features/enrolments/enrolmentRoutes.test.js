@@ -113,6 +113,15 @@ describe.each(API_BACKENDS)('on %s', (backend) => {
       expect((await getNextTask()).id).toBe('move-more-1-1');
     });
 
+    test('names its article', async () => {
+      await joinProgramme(member, 'eat-well', 4);
+
+      expect(await getNextTask()).toMatchObject({
+        articleId: 'balanced-plate',
+        articleTitle: 'A simple way to build a balanced plate',
+      });
+    });
+
     test('is null after leaving', async () => {
       const { id } = await joinProgramme(member, 'move-more');
       await member.post(`/enrolments/${id}/leave`);

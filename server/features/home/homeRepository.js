@@ -1,4 +1,5 @@
 import { CHECK_IN_COLUMNS } from '../checkIns/checkInRepository.js';
+import { buildTaskArticleJoin, TASK_COLUMNS } from '../programmes/programmeRepository.js';
 
 const SUMMARY_QUERY = `
   SELECT
@@ -16,8 +17,7 @@ const SUMMARY_QUERY = `
     ) AS "unreadMessageCount",
     (SELECT row_to_json(next_task)
      FROM (
-       SELECT task.id, task.week, task.text, task.action, task.biometric_type AS "biometricType",
-         enrolments.id AS "enrolmentId", programmes.id AS "programmeId",
+       SELECT ${TASK_COLUMNS}, enrolments.id AS "enrolmentId", programmes.id AS "programmeId",
          programmes.title AS "programmeTitle", programmes.pillar, programmes.weeks
        FROM enrolments
        JOIN programmes ON programmes.id = enrolments.programme_id,
@@ -27,7 +27,7 @@ const SUMMARY_QUERY = `
            SELECT task_id FROM task_ticks WHERE member_id = $1 AND enrolment_id = enrolments.id
          )
          ORDER BY week, sort_order LIMIT 1
-       ) AS task
+       ) AS task ${buildTaskArticleJoin('$4')}
        WHERE enrolments.member_id = $1 AND enrolments.status = 'active'
      ) AS next_task
     ) AS "nextTask",
@@ -39,8 +39,8 @@ const SUMMARY_QUERY = `
 
 export function createHomeRepository(database) {
   return {
-    getSummary(memberId, { localDate, weekStartDate }) {
-      return database.queryRow(SUMMARY_QUERY, [memberId, localDate, weekStartDate]);
+    getSummary(memberId, { localDate, weekStartDate, now }) {
+      return database.queryRow(SUMMARY_QUERY, [memberId, localDate, weekStartDate, now]);
     },
   };
 }

@@ -15,6 +15,7 @@ export function registerHomeRoutes(server, { repositories }) {
         repositories.home.getSummary(member.id, {
           localDate,
           weekStartDate: getWeekStartDate(localDate),
+          now,
         }),
       ]);
       return { member, localDate, scores, ...summary };

@@ -2,6 +2,16 @@ const PROGRAMME_COLUMNS = `
   id, title, summary, pillar, conditions, focus_condition AS "focusCondition", weeks,
   week_titles AS "weekTitles", archived_at AS "archivedAt"`;
 
+export const TASK_COLUMNS = `
+  task.id, task.week, task.text, task.action, task.biometric_type AS "biometricType",
+  articles.id AS "articleId", articles.title AS "articleTitle"`;
+
+/** Returns the join of a task to its article, if that is readable at the parameter's instant. */
+export function buildTaskArticleJoin(nowParameter) {
+  return `LEFT JOIN articles ON articles.id = task.article_id
+    AND articles.archived_at IS NULL AND articles.published_at <= ${nowParameter}`;
+}
+
 export function createProgrammeRepository(database) {
   return {
     /** Stores programme and its tasks, unless its id is already stored. */
@@ -48,11 +58,8 @@ export function createProgrammeRepository(database) {
     /** Returns tasks in order. articleId and articleTitle are null unless the article is readable at now. */
     listTasks(programmeId, now) {
       return database.queryRows(
-        `SELECT task.id, task.week, task.text, task.action, task.biometric_type AS "biometricType",
-           articles.id AS "articleId", articles.title AS "articleTitle"
-         FROM programme_tasks AS task
-         LEFT JOIN articles ON articles.id = task.article_id
-           AND articles.archived_at IS NULL AND articles.published_at <= $2
+        `SELECT ${TASK_COLUMNS}
+         FROM programme_tasks AS task ${buildTaskArticleJoin('$2')}
          WHERE task.programme_id = $1
          ORDER BY task.week, task.sort_order`,
         [programmeId, now],
