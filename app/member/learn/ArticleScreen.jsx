@@ -2,6 +2,7 @@ import { formatReadingTime, getArticleTopic } from './articleDisplay';
 import ArticleBody from './components/ArticleBody';
 import ArticleCover from './components/ArticleCover';
 import NextArticle from './components/NextArticle';
+import Button from '../../../src/components/Button';
 import Card from '../../../src/components/Card';
 import EmptyState from '../../../src/components/EmptyState';
 import Notice from '../../../src/components/Notice';
@@ -10,6 +11,7 @@ import Screen from '../../../src/components/Screen';
 import Text from '../../../src/components/Text';
 import { useServices } from '../../../src/context/ServicesContext';
 import { useApiQuery } from '../../../src/hooks/useApiQuery';
+import { openTab } from '../openTab';
 
 function ArticleContent({ article }) {
   return (
@@ -27,7 +29,7 @@ function ArticleContent({ article }) {
   );
 }
 
-export default function ArticleScreen({ route }) {
+export default function ArticleScreen({ navigation, route }) {
   const { articleId } = route.params;
   const { api } = useServices();
   const query = useApiQuery(['article', articleId], () => api.articles.getArticle(articleId));
@@ -41,11 +43,9 @@ export default function ArticleScreen({ route }) {
       query={query}
     >
       {query.error?.code === 'not_found' ? (
-        <EmptyState
-          icon="book"
-          title="This article is no longer available"
-          message="There are others to read in Learn."
-        />
+        <EmptyState icon="book" title="This article is no longer available">
+          <Button label="See all articles" onPress={() => openTab(navigation, 'Learn')} />
+        </EmptyState>
       ) : (
         <QueryContent query={query}>
           {(article) => <ArticleContent article={article} />}

@@ -76,6 +76,20 @@ describe('the reader', () => {
     ).toBeOnTheScreen();
   });
 
+  test('leads back to Learn from an article that was archived meanwhile', async () => {
+    await addArticle(api, { id: 'archived-article', title: 'Archived' });
+    await openLearn();
+    await enterText('Search articles', 'Archived');
+    await screen.findByRole('button', { name: 'Archived' });
+    api.database
+      .getTable('articles')
+      .updateRows({ id: 'archived-article' }, { archivedAt: '2027-01-02T00:00:00.000Z' });
+    await pressButton('Archived');
+    await pressButton('See all articles');
+
+    expect(await screen.findByLabelText('Search articles')).toBeOnTheScreen();
+  });
+
   test('shows raw HTML as text', async () => {
     await openArticle('Untrusted');
 

@@ -1,6 +1,7 @@
 import OfferCode from './components/OfferCode';
 import OfferEndBadge from './components/OfferEndBadge';
 import { useValidOffers } from './useValidOffers';
+import Button from '../../../../src/components/Button';
 import Card from '../../../../src/components/Card';
 import EmptyState from '../../../../src/components/EmptyState';
 import IconTile from '../../../../src/components/IconTile';
@@ -9,7 +10,7 @@ import Screen from '../../../../src/components/Screen';
 import Section from '../../../../src/components/Section';
 import Text from '../../../../src/components/Text';
 
-export default function OfferDetailScreen({ route }) {
+export default function OfferDetailScreen({ navigation, route }) {
   const { query, offers } = useValidOffers();
   const offer = offers.find(({ id }) => id === route.params.offerId);
 
@@ -18,12 +19,9 @@ export default function OfferDetailScreen({ route }) {
       <Screen title="Offer" query={query}>
         <QueryContent query={query}>
           {() => (
-            <EmptyState
-              icon="gift"
-              tone="warning"
-              title="This offer has ended"
-              message="Go back to see what else is on offer."
-            />
+            <EmptyState icon="gift" tone="warning" title="This offer has ended">
+              <Button label="See other offers" onPress={navigation.goBack} />
+            </EmptyState>
           )}
         </QueryContent>
       </Screen>
