@@ -27,7 +27,7 @@ const TOPICS = [
     tone: 'accent',
     title: 'Who sees it',
     paragraphs: [
-      'You and the coach assigned to you. If your coach changes, the new one sees your history and messages, and the old one loses access. “Who viewed my data”, under More, shows what a coach opened and on which day.',
+      'You and the coach assigned to you. If your coach changes, the new one sees your history and messages, and the old one loses access. “Who viewed my data”, under More, shows what a coach opened and on which day. Your scores and urgent readings also appear in your coach’s member list, which is not recorded there.',
       'The people who run the service for your provider can reach its database, and see results for groups of members.',
       'Other members and benefit partners see nothing. Our e-mails hold no health details.',
     ],
