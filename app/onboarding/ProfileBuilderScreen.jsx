@@ -29,10 +29,8 @@ export default function ProfileBuilderScreen() {
   const { Component, ...stepProps } = STEPS[stepNumber - 1];
   const step = {
     number: stepNumber,
-    saveProgress: (changes = {}) =>
-      session.updateProfile(
-        stepNumber > profileStep ? { ...changes, profileStep: stepNumber } : changes,
-      ),
+    // The server never lowers profileStep, so saving an earlier step again loses no progress.
+    saveProgress: (changes) => session.updateProfile({ ...changes, profileStep: stepNumber }),
     openPreviousStep: () => setSelectedStepNumber(stepNumber - 1),
     openNextStep: () => setSelectedStepNumber(stepNumber + 1),
   };
