@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { CONTROL_HEIGHT, FONT_SIZE, MAX_FONT_SCALE, RADIUS, SPACE } from '../../constants/layout';
+import { CONTROL_HEIGHT, FONT_SIZE, RADIUS, SPACE } from '../../constants/layout';
+import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
 import { useColors } from '../../hooks/useColors';
 import Icon from '../Icon';
 import Text from '../Text';
@@ -23,6 +24,7 @@ export default function TextField({
 }) {
   const colors = useColors();
   const isDark = useTheme().dark;
+  const maxFontScale = useContext(MaxFontScaleContext);
   const [isFocused, setIsFocused] = useState(false);
   const restingColor = isFocused ? colors.primary : colors.inputBorder;
   const borderColor = errorMessage ? colors.danger : restingColor;
@@ -44,7 +46,7 @@ export default function TextField({
         {icon && <Icon name={icon} />}
         <TextInput
           aria-label={label}
-          maxFontSizeMultiplier={MAX_FONT_SCALE.content}
+          maxFontSizeMultiplier={maxFontScale}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           placeholderTextColor={colors.secondaryText}
           {...props}
