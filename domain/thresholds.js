@@ -1,4 +1,4 @@
-// Every clinical threshold, in stored units. docs/scoring.md gives the sources.
+// The thresholds of scores and advice, in stored units. docs/scoring.md gives the sources.
 
 export const SCORE_THRESHOLDS = {
   overweightBmi: 25,
