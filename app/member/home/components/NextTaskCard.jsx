@@ -17,7 +17,8 @@ const ICON_TILE_WIDTH = 44;
 
 function NextTask({ task }) {
   const navigation = useNavigation();
-  const links = useTaskLinks(task);
+  // A second link would push the coach's card off the first screen.
+  const links = useTaskLinks(task).slice(0, 1);
   const hasLargeText = useHasLargeText();
 
   return (
