@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { readPeakRssMib } from './readPeakRssMib.js';
 import { waitUntil } from './waitUntil.js';
+import { readServerNodeArguments } from '../server/nodeArguments.js';
 
 const ENTRY_PATH = path.join(import.meta.dirname, '../../server/index.js');
 
@@ -35,7 +36,7 @@ async function sendHttpRequest(origin, { method, url, payload, headers }) {
 
 /** Runs server/index.js on a free loopback port, with the variables of environment. */
 export async function startServerProcess(environment) {
-  const child = spawn(process.execPath, [ENTRY_PATH], {
+  const child = spawn(process.execPath, [...readServerNodeArguments(), ENTRY_PATH], {
     env: {
       ...process.env,
       HOST: '127.0.0.1',
