@@ -1,4 +1,4 @@
-import MiniSearch from 'minisearch';
+import SearchableMap from 'minisearch/SearchableMap';
 
 export const MAX_RESULT_COUNT = 20;
 
@@ -22,17 +22,6 @@ function listTranspositions(term) {
     term.slice(1),
     (_, index) => term.slice(0, index) + term[index + 1] + term[index] + term.slice(index + 2),
   );
-}
-
-/** MiniSearch counts two transposed letters as two edits, so those spellings are listed. */
-function buildTypoQuery(term) {
-  if (term.length < MIN_TYPO_TERM_LENGTH) {
-    return term;
-  }
-  return {
-    combineWith: 'OR',
-    queries: [{ queries: [term], fuzzy: 1 }, ...listTranspositions(term)],
-  };
 }
 
 /** Reduces the terms of "metformin 500 mg tablets" to those of "metformin". */
@@ -75,20 +64,45 @@ function selectResults(rankedDocuments) {
   return [...resultsByRxcui.values()];
 }
 
-export function buildMedicationIndex(catalogueEntries) {
-  const documents = buildDocuments(catalogueEntries);
-  const miniSearch = new MiniSearch({
-    fields: ['text'],
-    // Prefixes are indexed as terms because MiniSearch's own prefix search tolerates no typo.
-    processTerm: listPrefixes,
-    searchOptions: { processTerm: (term) => term },
-  });
-  miniSearch.addAll(documents);
+/** Every prefix of every term is a key, so that a fuzzy lookup also finds an unfinished word. */
+function indexDocumentsByPrefix(documents) {
+  const documentsByPrefix = new SearchableMap();
+  for (const document of documents) {
+    for (const prefix of new Set(document.text.split(' ').flatMap(listPrefixes))) {
+      documentsByPrefix.fetch(prefix, () => []).push(document);
+    }
+  }
+  return documentsByPrefix;
+}
 
-  function findResults(terms, queries) {
-    const matches = miniSearch.search({ combineWith: 'AND', queries });
-    const matchedDocuments = matches.map(({ id }) => documents[id]);
-    return selectResults(rankDocuments(matchedDocuments, terms));
+/** Returns the results for the documents that findDocuments(term) returns for every term. */
+function findResults(terms, findDocuments) {
+  const [firstMatches = [], ...otherMatches] = terms
+    .slice(0, MAX_QUERY_TERM_COUNT)
+    .map((term) => new Set(findDocuments(term)));
+  const matchedDocuments = [...firstMatches].filter((document) =>
+    otherMatches.every((matches) => matches.has(document)),
+  );
+  return selectResults(rankDocuments(matchedDocuments, terms));
+}
+
+export function buildMedicationIndex(catalogueEntries) {
+  const documentsByPrefix = indexDocumentsByPrefix(buildDocuments(catalogueEntries));
+
+  function findByPrefix(term) {
+    return documentsByPrefix.get(term) ?? [];
+  }
+
+  function findWithTypo(term) {
+    if (term.length < MIN_TYPO_TERM_LENGTH) {
+      return findByPrefix(term);
+    }
+    const fuzzyMatches = [...documentsByPrefix.fuzzyGet(term, 1).values()];
+    return [
+      ...fuzzyMatches.flatMap(([documents]) => documents),
+      // fuzzyGet counts two transposed letters as two edits.
+      ...listTranspositions(term).flatMap(findByPrefix),
+    ];
   }
 
   return {
@@ -98,12 +112,8 @@ export function buildMedicationIndex(catalogueEntries) {
      */
     searchNames(searchText) {
       const terms = splitTerms(searchText);
-      const results = findResults(terms, terms.slice(0, MAX_QUERY_TERM_COUNT));
-      if (results.length > 0) {
-        return results;
-      }
-      const nameTerms = removeDoseTerms(terms);
-      return findResults(nameTerms, nameTerms.slice(0, MAX_QUERY_TERM_COUNT).map(buildTypoQuery));
+      const results = findResults(terms, findByPrefix);
+      return results.length > 0 ? results : findResults(removeDoseTerms(terms), findWithTypo);
     },
   };
 }
