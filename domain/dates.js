@@ -31,8 +31,8 @@ export function isCalendarDate(text) {
   if (!/^\d{4}-\d\d-\d\d$/.test(text) || text < MIN_DATE || text > MAX_DATE) {
     return false;
   }
-  const epochMs = Date.parse(text);
-  return !Number.isNaN(epochMs) && toUtcDate(epochMs) === text;
+  // An impossible day parses as NaN or as a day of the next month.
+  return new Date(text).getUTCDate() === Number(text.slice(-2));
 }
 
 export function isInstant(text) {

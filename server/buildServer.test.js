@@ -65,6 +65,21 @@ test('responses forbid HTTP caching', async () => {
   expect((await member.get('/me')).headers['cache-control']).toBe('no-store');
 });
 
+test('a browser may not treat an error response as a page', async () => {
+  expect((await api.signedOut.get('/unknown-route')).headers).toMatchObject({
+    'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+    'x-content-type-options': 'nosniff',
+  });
+});
+
+test("concurrent requests each get their own account's response", async () => {
+  const members = [await api.createMember(), await api.createMember(), await api.createMember()];
+
+  const responses = await Promise.all(members.map((member) => member.get('/me')));
+
+  expect(responses.map(({ body }) => body.id)).toEqual(members.map(({ id }) => id));
+});
+
 describe('with a rate limit of one request a minute', () => {
   async function sendRequests(tokens) {
     const { server } = await buildTestServer(api.repositories, { rateLimitPerMinute: 1 });

@@ -1,5 +1,6 @@
 import pg from 'pg';
 
+import { createBatchReader } from './createBatchReader.js';
 import { NotFoundError, ServiceUnavailableError } from '../errors.js';
 
 const CONNECTION_TIMEOUT_MS = 5_000;
@@ -48,6 +49,21 @@ async function retryAfterDeadlock(runTransaction) {
   }
 }
 
+async function beginTransaction(transaction, rowLock) {
+  if (!rowLock) {
+    await transaction.queryRows('BEGIN');
+    return;
+  }
+  // Two statements can share a round trip only without parameters.
+  const { table, id } = rowLock;
+  const lockedRow = await transaction.queryRow(`
+    BEGIN;
+    SELECT FROM ${pg.escapeIdentifier(table)} WHERE id = ${pg.escapeLiteral(id)} FOR NO KEY UPDATE`);
+  if (!lockedRow) {
+    throw new NotFoundError(`id ${id} does not exist in table ${table}`);
+  }
+}
+
 async function tryRollback(client) {
   try {
     await client.query('ROLLBACK');
@@ -63,7 +79,7 @@ function createQueryRunner(queryRows) {
     return row;
   }
 
-  return { queryRows, queryRow };
+  return { queryRows, queryRow, queryRowInBatch: ({ text }, values) => queryRow(text, values) };
 }
 
 // pg emits a lost connection as an event, and also rejects the queries that it affects.
@@ -90,6 +106,7 @@ export function createDatabase(
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));
 
   const statementNamesByText = new Map();
+  const batchReadersByQuery = new Map();
 
   function getStatementName(text) {
     if (!statementNamesByText.has(text)) {
@@ -98,24 +115,44 @@ export function createDatabase(
     return statementNamesByText.get(text);
   }
 
-  /** A statement with values is prepared once per connection, so its text must be a constant. */
+  /**
+   * Returns the rows of text's last statement. A statement with values is prepared once per
+   * connection, so its text must be a constant.
+   */
   async function runStatement(poolOrClient, text, values) {
     try {
-      const name = values && getStatementName(text);
-      return (await poolOrClient.query({ name, text, values })).rows;
+      const statement = values ? { name: getStatementName(text), text } : text;
+      const result = await poolOrClient.query(statement, values);
+      return Array.isArray(result) ? result.at(-1).rows : result.rows;
     } catch (error) {
       throw translateError(error);
     }
   }
 
-  async function runTransaction(callback) {
+  function runPooledStatement(text, values) {
+    return retryAfterDeadlock(() => runStatement(pool, text, values));
+  }
+
+  /**
+   * queryRow for the most frequent reads: concurrent calls share one statement, except in a
+   * transaction. query is a constant { text, parameterTypes }, and values must be valid for them.
+   */
+  function queryRowInBatch(query, values) {
+    if (!batchReadersByQuery.has(query)) {
+      batchReadersByQuery.set(query, createBatchReader(runPooledStatement, query));
+    }
+    const readRow = batchReadersByQuery.get(query);
+    return readRow(values);
+  }
+
+  async function runTransaction(callback, rowLock) {
     const client = await pool.connect().catch((error) => {
       throw translateError(error);
     });
     const transaction = createQueryRunner((text, values) => runStatement(client, text, values));
     let shouldDestroyClient = false;
     try {
-      await transaction.queryRows('BEGIN');
+      await beginTransaction(transaction, rowLock);
       const result = await callback(transaction);
       await transaction.queryRows('COMMIT');
       return result;
@@ -130,11 +167,14 @@ export function createDatabase(
   }
 
   return {
-    ...createQueryRunner((text, values) =>
-      retryAfterDeadlock(() => runStatement(pool, text, values)),
-    ),
-    /** callback runs again after a deadlock, so it must have no effect outside the database. */
-    runInTransaction: (callback) => retryAfterDeadlock(() => runTransaction(callback)),
+    ...createQueryRunner(runPooledStatement),
+    queryRowInBatch,
+    /**
+     * callback runs again after a deadlock, so it must have no effect outside the database. The
+     * optional rowLock, a { table, id }, names a row to hold until the transaction ends.
+     */
+    runInTransaction: (callback, rowLock) =>
+      retryAfterDeadlock(() => runTransaction(callback, rowLock)),
     close: () => pool.end(),
   };
 }

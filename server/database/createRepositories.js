@@ -63,7 +63,10 @@ export function createRepositories(database) {
     ...createFeatureRepositories(database),
     checkConnection: () => database.queryRow('SELECT 1'),
     /** Calls callback with the same repositories, bound to one transaction. */
-    runInTransaction: (callback) =>
-      database.runInTransaction((transaction) => callback(createFeatureRepositories(transaction))),
+    runInTransaction: (callback, rowLock) =>
+      database.runInTransaction(
+        (transaction) => callback(createFeatureRepositories(transaction)),
+        rowLock,
+      ),
   };
 }

@@ -60,9 +60,14 @@ async function resolveMember(request, repositories) {
  * (the account itself on routes without a member subject); and localDate, that member's today.
  */
 export function registerAccessControl(server, { repositories, clock }) {
-  for (const propertyName of ['now', 'account', 'member', 'localDate']) {
+  for (const propertyName of ['now', 'account', 'member']) {
     server.decorateRequest(propertyName, null);
   }
+  server.decorateRequest('localDate', {
+    getter() {
+      return toLocalDate(this.now, this.member.timeZone);
+    },
+  });
   server.addHook('onRoute', assertRouteConfig);
 
   server.addHook('onRequest', async (request) => {
@@ -88,7 +93,6 @@ export function registerAccessControl(server, { repositories, clock }) {
       throw new ForbiddenError(`This route does not accept role ${account.role}`);
     }
     request.member = policy.hasMemberSubject ? await resolveMember(request, repositories) : account;
-    request.localDate = toLocalDate(request.now, request.member.timeZone);
 
     if (dataKind && account.role === 'coach') {
       await repositories.accessLog.saveEntry(request.member.id, {

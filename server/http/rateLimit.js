@@ -10,6 +10,11 @@ export async function registerRateLimit(server, rateLimitPerMinute) {
     max: rateLimitPerMinute,
     timeWindow: MINUTE_MS,
     cache: MAX_TRACKED_CLIENT_COUNT,
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
     keyGenerator: (request) => request.account?.id ?? normalizeIP(request.ip),
     errorResponseBuilder: (request, { max, ttl }) =>
       new TooManyRequestsError(

@@ -33,10 +33,6 @@ export function createMemoryMemberRepository(database) {
       return findMember(id);
     },
 
-    async lockMember(memberId) {
-      return members.findRow({ id: memberId }) !== null;
-    },
-
     updateProfile(memberId, profile) {
       members.updateRows({ id: memberId }, profile);
       return findMember(memberId);

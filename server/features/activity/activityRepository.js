@@ -19,7 +19,7 @@ const SAVE_QUERY = `
       ELSE coalesce(excluded.exercise_minutes, stored.exercise_minutes) END,
     steps = CASE WHEN $2 = 'manual' THEN excluded.steps
       ELSE coalesce(excluded.steps, stored.steps) END
-  RETURNING ${RECORD_COLUMNS}`;
+  RETURNING id, date, exercise_minutes AS "exerciseMinutes", steps`;
 
 export function createActivityRepository(database) {
   return {
@@ -27,8 +27,10 @@ export function createActivityRepository(database) {
      * Inserts or updates source's record of each day and returns those stored. It skips a day that
      * equals its tombstone. An omitted field keeps its stored value, unless source is 'manual'.
      */
-    saveRecords(memberId, { source, syncedAt, days }) {
-      return database.queryRows(SAVE_QUERY, [memberId, source, syncedAt, JSON.stringify(days)]);
+    async saveRecords(memberId, { source, syncedAt, days }) {
+      const values = [memberId, source, syncedAt, JSON.stringify(days)];
+      const rows = await database.queryRows(SAVE_QUERY, values);
+      return rows.map((row) => ({ memberId, source, syncedAt, ...row }));
     },
 
     /** Returns every record of page.rowLimit dates: newest date first, then latest sync first. */

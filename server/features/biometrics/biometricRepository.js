@@ -20,6 +20,27 @@ function buildListQuery(typeCondition) {
 const LIST_ALL_QUERY = buildListQuery('');
 const LIST_BY_TYPE_QUERY = buildListQuery('AND type = $5');
 
+const SAVE_QUERY = `
+  INSERT INTO biometrics
+    (member_id, id, type, value, source, measured_at, local_date, lab_result_id)
+  SELECT $1, id, type, value, source, "measuredAt", "localDate", "labResultId"
+  FROM json_to_recordset($2) AS reading (
+    id uuid, type text, value double precision, source text,
+    "measuredAt" timestamptz, "localDate" date, "labResultId" uuid
+  )
+  WHERE source <> 'wearable' OR NOT EXISTS (
+    SELECT 1 FROM reading_tombstones WHERE member_id = $1 AND id = reading.id
+  )
+  ON CONFLICT (member_id, id) DO UPDATE
+  SET type = excluded.type, value = excluded.value, source = excluded.source,
+    measured_at = excluded.measured_at,
+    -- A reading resent from another time zone stays on its original day.
+    local_date = CASE WHEN biometrics.measured_at = excluded.measured_at
+      THEN biometrics.local_date ELSE excluded.local_date END
+  WHERE biometrics.source = excluded.source
+    OR (biometrics.source = 'wearable' AND excluded.source = 'manual')
+  RETURNING ${READING_COLUMNS}`;
+
 export function createBiometricRepository(database) {
   return {
     /**
@@ -28,28 +49,7 @@ export function createBiometricRepository(database) {
      * overwrites the member's correction.
      */
     saveReadings(memberId, readings) {
-      return database.queryRows(
-        `INSERT INTO biometrics
-           (member_id, id, type, value, source, measured_at, local_date, lab_result_id)
-         SELECT $1, id, type, value, source, "measuredAt", "localDate", "labResultId"
-         FROM json_to_recordset($2) AS reading (
-           id uuid, type text, value double precision, source text,
-           "measuredAt" timestamptz, "localDate" date, "labResultId" uuid
-         )
-         WHERE source <> 'wearable' OR NOT EXISTS (
-           SELECT 1 FROM reading_tombstones WHERE member_id = $1 AND id = reading.id
-         )
-         ON CONFLICT (member_id, id) DO UPDATE
-         SET type = excluded.type, value = excluded.value, source = excluded.source,
-           measured_at = excluded.measured_at,
-           -- A reading resent from another time zone stays on its original day.
-           local_date = CASE WHEN biometrics.measured_at = excluded.measured_at
-             THEN biometrics.local_date ELSE excluded.local_date END
-         WHERE biometrics.source = excluded.source
-           OR (biometrics.source = 'wearable' AND excluded.source = 'manual')
-         RETURNING ${READING_COLUMNS}`,
-        [memberId, JSON.stringify(readings)],
-      );
+      return database.queryRows(SAVE_QUERY, [memberId, JSON.stringify(readings)]);
     },
 
     findReading(memberId, id) {

@@ -13,22 +13,25 @@ const NUTRIENTS_OBJECT = `
     'fibreGrams', fibre_grams, 'sodiumMilligrams', sodium_milligrams
   )`;
 
-const FIND_SNAPSHOT_QUERY = `
-  SELECT ${SNAPSHOT_COLUMNS}
-  FROM (
-    SELECT 1 AS priority, dish_id, dish_name, serving_label, serving_grams, kcal_per_serving,
-      nutrients_per_serving
-    FROM food_entries WHERE member_id = $1 AND id = $2 AND dish_id = $3
-    UNION ALL
-    SELECT 2, dishes.id, dishes.name, serving_label, serving_grams, kcal_per_serving,
-      ${NUTRIENTS_OBJECT}
-    FROM dishes JOIN cuisine_cards ON cuisine_cards.id = dishes.cuisine_card_id
-    WHERE dishes.id = $3 AND dishes.archived_at IS NULL AND cuisine_cards.archived_at IS NULL
-    UNION ALL
-    SELECT 3, id::text, name, NULL, serving_grams, kcal_per_serving, ${NUTRIENTS_OBJECT}
-    FROM private_dishes WHERE member_id = $1 AND id::text = $3
-  ) AS candidates
-  ORDER BY priority LIMIT 1`;
+const FIND_SNAPSHOT_QUERY = {
+  parameterTypes: ['uuid', 'uuid', 'text'],
+  text: `
+    SELECT ${SNAPSHOT_COLUMNS}
+    FROM (
+      SELECT 1 AS priority, dish_id, dish_name, serving_label, serving_grams, kcal_per_serving,
+        nutrients_per_serving
+      FROM food_entries WHERE member_id = $1 AND id = $2 AND dish_id = $3
+      UNION ALL
+      SELECT 2, dishes.id, dishes.name, serving_label, serving_grams, kcal_per_serving,
+        ${NUTRIENTS_OBJECT}
+      FROM dishes JOIN cuisine_cards ON cuisine_cards.id = dishes.cuisine_card_id
+      WHERE dishes.id = $3 AND dishes.archived_at IS NULL AND cuisine_cards.archived_at IS NULL
+      UNION ALL
+      SELECT 3, id::text, name, NULL, serving_grams, kcal_per_serving, ${NUTRIENTS_OBJECT}
+      FROM private_dishes WHERE member_id = $1 AND id::text = $3
+    ) AS candidates
+    ORDER BY priority LIMIT 1`,
+};
 
 const SAVE_QUERY = `
   INSERT INTO food_entries
@@ -74,7 +77,7 @@ export function createFoodEntryRepository(database) {
      * or else those of the published dish or the member's private dish. Returns null without any.
      */
     findDishSnapshot(memberId, { entryId, dishId }) {
-      return database.queryRow(FIND_SNAPSHOT_QUERY, [memberId, entryId, dishId]);
+      return database.queryRowInBatch(FIND_SNAPSHOT_QUERY, [memberId, entryId, dishId]);
     },
 
     saveEntry(memberId, entry) {

@@ -167,11 +167,12 @@ describe('SQL statements', () => {
   test.each([1, 30])('GET /members with %d members runs three', async (memberCount) => {
     const coach = await api.createCoach();
     await repeatInSequence(memberCount, () => api.createMember({ coachId: coach.id }));
-    const queryRow = jest.spyOn(api.database, 'queryRow').mockClear();
-    const queryRows = jest.spyOn(api.database, 'queryRows').mockClear();
+    const spies = ['queryRow', 'queryRowInBatch', 'queryRows'].map((methodName) =>
+      jest.spyOn(api.database, methodName).mockClear(),
+    );
 
     await coach.get('/members');
 
-    expect([...queryRow.mock.calls, ...queryRows.mock.calls]).toHaveLength(3);
+    expect(spies.flatMap((spy) => spy.mock.calls)).toHaveLength(3);
   });
 });

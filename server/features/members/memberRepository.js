@@ -22,14 +22,6 @@ export function createMemberRepository(database) {
       return database.queryRow(`SELECT ${MEMBER_COLUMNS} FROM members WHERE id = $1`, [memberId]);
     },
 
-    /** Holds the member's row until the transaction ends. Returns false when it does not exist. */
-    async lockMember(memberId) {
-      const row = await database.queryRow('SELECT 1 FROM members WHERE id = $1 FOR NO KEY UPDATE', [
-        memberId,
-      ]);
-      return row !== null;
-    },
-
     updateProfile(memberId, profile) {
       return database.queryRow(
         `UPDATE members

@@ -1,4 +1,3 @@
-import { toIsoInstant } from '../../../domain/dates.js';
 import { MIN_READING_COUNT, SCORED_BIOMETRIC_TYPES } from '../../../domain/healthScore.js';
 
 // The constants are inlined: with them as parameters, PostgreSQL plans every execution again.
@@ -7,7 +6,8 @@ const SCORE_INPUT_COLUMNS = `
   (SELECT coalesce(json_agg(latest_reading), '[]')
    FROM unnest('{${SCORED_BIOMETRIC_TYPES.join(',')}}'::text[]) AS scored_type,
      LATERAL (
-       SELECT type, value, source, measured_at AS "measuredAt", local_date AS "localDate"
+       SELECT type, value, source, local_date AS "localDate",
+         to_char(measured_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "measuredAt"
        FROM biometrics WHERE member_id = members.id AND type = scored_type
        ORDER BY measured_at DESC, sequence_number DESC LIMIT 1
      ) AS latest_reading
@@ -23,28 +23,22 @@ const SCORE_INPUT_COLUMNS = `
   (SELECT count(*) FROM task_ticks WHERE member_id = members.id AND ticked_at > $2
   ) AS "recentTickCount"`;
 
-const SCORE_INPUTS_QUERY = `
-  SELECT ${SCORE_INPUT_COLUMNS},
-    (SELECT json_build_object('health', health, 'lifestyle', lifestyle)
-     FROM scores WHERE member_id = $1 AND local_date < $3
-     ORDER BY local_date DESC LIMIT 1
-    ) AS "previousScores"
-  FROM members WHERE id = $1`;
+const SCORE_INPUTS_QUERY = {
+  parameterTypes: ['uuid', 'timestamptz', 'date'],
+  text: `
+    SELECT ${SCORE_INPUT_COLUMNS},
+      (SELECT json_build_object('health', health, 'lifestyle', lifestyle)
+       FROM scores WHERE member_id = $1 AND local_date < $3
+       ORDER BY local_date DESC LIMIT 1
+      ) AS "previousScores"
+    FROM members WHERE id = $1`,
+};
 
 export function createScoreRepository(database) {
   return {
     /** Returns the argument of calculateScores. readingCount stops at MIN_READING_COUNT. */
-    async findScoreInputs(memberId, { localDate, tickedAfter }) {
-      const inputs = await database.queryRow(SCORE_INPUTS_QUERY, [
-        memberId,
-        tickedAfter,
-        localDate,
-      ]);
-      for (const reading of inputs?.latestReadings ?? []) {
-        // Type parsers do not apply inside a JSON column.
-        reading.measuredAt = toIsoInstant(reading.measuredAt);
-      }
-      return inputs;
+    findScoreInputs(memberId, { localDate, tickedAfter }) {
+      return database.queryRowInBatch(SCORE_INPUTS_QUERY, [memberId, tickedAfter, localDate]);
     },
 
     /** Returns each member's memberId and the inputs of both scores, without previousScores. */

@@ -1,5 +1,13 @@
 import { MEMBER_COLUMNS } from '../members/memberRepository.js';
 
+const SESSION_QUERY = {
+  parameterTypes: ['text'],
+  text: `
+    SELECT sessions.expires_at AS "expiresAt", ${MEMBER_COLUMNS}
+    FROM sessions JOIN members ON members.id = sessions.member_id
+    WHERE sessions.token_hash = $1`,
+};
+
 export function createSessionRepository(database) {
   return {
     async insertSession({ tokenHash, memberId, expiresAt }) {
@@ -10,12 +18,7 @@ export function createSessionRepository(database) {
     },
 
     async findSession(tokenHash) {
-      const row = await database.queryRow(
-        `SELECT sessions.expires_at AS "expiresAt", ${MEMBER_COLUMNS}
-         FROM sessions JOIN members ON members.id = sessions.member_id
-         WHERE sessions.token_hash = $1`,
-        [tokenHash],
-      );
+      const row = await database.queryRowInBatch(SESSION_QUERY, [tokenHash]);
       if (!row) {
         return null;
       }

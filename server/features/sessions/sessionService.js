@@ -26,14 +26,15 @@ export async function createSession(repositories, account, now) {
 export async function authenticateToken(repositories, token, now) {
   const tokenHash = hashSecret(token);
   const session = await repositories.sessions.findSession(tokenHash);
-  if (!session || new Date(session.expiresAt) <= now) {
+  const remainingMs = session ? Date.parse(session.expiresAt) - now.getTime() : 0;
+  if (remainingMs <= 0) {
     return null;
   }
-  const expiresAt = calculateExpiry(session.account, now);
-  if (new Date(expiresAt) - new Date(session.expiresAt) >= MIN_EXTENSION_MS) {
-    await repositories.sessions.extendSession(tokenHash, expiresAt);
+  const { account } = session;
+  if (IDLE_TIMEOUT_MS_BY_ROLE[account.role] - remainingMs >= MIN_EXTENSION_MS) {
+    await repositories.sessions.extendSession(tokenHash, calculateExpiry(account, now));
   }
-  return session.account;
+  return account;
 }
 
 export async function revokeSession(repositories, token) {
