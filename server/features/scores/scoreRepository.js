@@ -14,7 +14,9 @@ const SCORE_INPUT_COLUMNS = `
   ) AS "latestReadings",
   (SELECT count(*)
    FROM (
-     SELECT 1 FROM biometrics WHERE member_id = members.id ORDER BY type LIMIT ${MIN_READING_COUNT}
+     -- This order reads the index page that the latest weight is on.
+     SELECT 1 FROM biometrics WHERE member_id = members.id
+     ORDER BY type DESC LIMIT ${MIN_READING_COUNT}
    ) AS counted_readings
   ) AS "readingCount",
   (SELECT answers FROM assessment_responses WHERE member_id = members.id AND kind = 'lifestyle'
