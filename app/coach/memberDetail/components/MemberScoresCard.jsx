@@ -8,6 +8,7 @@ import Text from '../../../../src/components/Text';
 import Touchable from '../../../../src/components/Touchable';
 import { describeTrend } from '../../../../src/components/TrendBadge';
 import { RADIUS, SPACE } from '../../../../src/constants/layout';
+import { buildScoreButtonProps } from '../../../member/scores/buildScoreButtonProps';
 
 const RING_SIZE = 68;
 
@@ -36,24 +37,12 @@ function ScoreButton({ title, tone, score, trend, change, routeName }) {
 }
 
 export default function MemberScoresCard({ scores }) {
+  const { health, lifestyle } = buildScoreButtonProps(scores);
+
   return (
     <Card style={styles.card}>
-      <ScoreButton
-        title="Health"
-        tone="primary"
-        score={scores.health}
-        trend={scores.healthTrend}
-        change={scores.healthChange}
-        routeName="HealthScore"
-      />
-      <ScoreButton
-        title="Lifestyle"
-        tone="success"
-        score={scores.lifestyle}
-        trend={scores.lifestyleTrend}
-        change={scores.lifestyleChange}
-        routeName="LifestyleScore"
-      />
+      <ScoreButton title="Health" {...health} />
+      <ScoreButton title="Lifestyle" {...lifestyle} />
     </Card>
   );
 }

@@ -8,6 +8,7 @@ import Text from '../../../../src/components/Text';
 import Touchable from '../../../../src/components/Touchable';
 import TrendBadge, { describeTrend } from '../../../../src/components/TrendBadge';
 import { RADIUS, SPACE } from '../../../../src/constants/layout';
+import { buildScoreButtonProps } from '../../scores/buildScoreButtonProps';
 
 function ScoreButton({ title, tone, score, trend, change, missingText, routeName }) {
   const navigation = useNavigation();
@@ -35,27 +36,13 @@ function ScoreButton({ title, tone, score, trend, change, missingText, routeName
 }
 
 export default function ScoresCard({ scores }) {
+  const { health, lifestyle } = buildScoreButtonProps(scores);
+
   return (
     <Card>
       <Columns>
-        <ScoreButton
-          title="Health score"
-          tone="primary"
-          score={scores.health}
-          trend={scores.healthTrend}
-          change={scores.healthChange}
-          missingText="Add measurements"
-          routeName="HealthScore"
-        />
-        <ScoreButton
-          title="Lifestyle score"
-          tone="success"
-          score={scores.lifestyle}
-          trend={scores.lifestyleTrend}
-          change={scores.lifestyleChange}
-          missingText="Answer 12 questions"
-          routeName="LifestyleScore"
-        />
+        <ScoreButton title="Health score" {...health} missingText="Add measurements" />
+        <ScoreButton title="Lifestyle score" {...lifestyle} missingText="Answer 12 questions" />
       </Columns>
     </Card>
   );
